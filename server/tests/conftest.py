@@ -1,0 +1,117 @@
+import pytest
+from httpx2 import ASGITransport, AsyncClient
+
+from dev.databases import create_scratch_database
+from tests.factories import Factory, RecordingMailer
+from tierce.config import Settings
+from tierce.main import create_app
+from tierce.models import Base, Role
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_scratch_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-key-0123456789-abcdefghijklmnopqrstuvwxyz",
+        bcrypt_cost=4,
+    )
+
+
+@pytest.fixture(scope="session")
+async def running_app(settings):
+    app = create_app(settings, RecordingMailer())
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def app(running_app):
+    """The application, with empty tables and an empty mailbox."""
+    running_app.state.mailer = RecordingMailer()
+    async with running_app.state.session_factory.begin() as session:
+        for table in reversed(Base.metadata.sorted_tables):
+            await session.execute(table.delete())
+    return running_app
+
+
+@pytest.fixture
+def mailer(app):
+    return app.state.mailer
+
+
+@pytest.fixture
+def session_factory(app):
+    return app.state.session_factory
+
+
+@pytest.fixture
+def factory(session_factory, settings):
+    return Factory(session_factory, settings)
+
+
+@pytest.fixture
+def create_client(app, factory):
+    """Returns a function that builds an HTTP client, signed in when it is given a user."""
+
+    async def create(user=None, address="192.0.2.1"):
+        transport = ASGITransport(app, client=(address, 50000))
+        client = AsyncClient(transport=transport, base_url="https://tierce.test")
+        if user:
+            tokens = await factory.create_tokens(user)
+            client.headers["Authorization"] = f"Bearer {tokens.access_token}"
+        return client
+
+    return create
+
+
+@pytest.fixture
+async def client(create_client):
+    return await create_client()
+
+
+@pytest.fixture
+async def teacher(factory):
+    return await factory.create_user(role=Role.TEACHER, first_name="Claire", last_name="Vidal")
+
+
+@pytest.fixture
+async def school_class(factory, teacher):
+    return await factory.create_class(name="Harmony II", teachers=[teacher])
+
+
+@pytest.fixture
+async def student(factory, school_class):
+    return await factory.create_user(first_name="Léa", last_name="Moreau", class_id=school_class.id)
+
+
+@pytest.fixture
+async def student_client(create_client, student):
+    return await create_client(student)
+
+
+@pytest.fixture
+async def teacher_client(create_client, teacher):
+    return await create_client(teacher)
+
+
+@pytest.fixture
+def create_viewer_client(create_client, factory, student, teacher, school_class):
+    """Returns a function that builds a client by its relation to `student`."""
+
+    async def create(relation):
+        viewers = {
+            "owner": student,
+            "teacher": teacher,
+            "classmate": await factory.create_user(class_id=school_class.id),
+            "unrelated_teacher": await factory.create_user(role=Role.TEACHER),
+            "anonymous": None,
+        }
+        return await create_client(viewers[relation])
+
+    return create

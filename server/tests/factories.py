@@ -1,0 +1,62 @@
+import secrets
+from uuid import uuid4
+
+from sqlalchemy import update
+
+from tierce.auth.passwords import hash_password
+from tierce.auth.service import start_device_session
+from tierce.models import ClassTeacher, Role, SchoolClass, User
+
+PASSWORD = secrets.token_urlsafe(12)
+
+
+class RecordingMailer:
+    def __init__(self):
+        self.sent_mails = []
+        self.error = None
+
+    async def send_mail(self, mail):
+        if self.error:
+            raise self.error
+        self.sent_mails.append(mail)
+
+
+class Factory:
+    """Inserts committed rows. A feature's own factories live beside its tests."""
+
+    def __init__(self, session_factory, settings):
+        self.session_factory = session_factory
+        self.settings = settings
+
+    async def insert_row(self, row):
+        async with self.session_factory.begin() as session:
+            session.add(row)
+        return row
+
+    async def update_row(self, row, **values):
+        model = type(row)
+        async with self.session_factory.begin() as session:
+            await session.execute(update(model).where(model.id == row.id).values(values))
+
+    async def create_user(self, password=PASSWORD, **overrides):
+        identifier = f"user-{uuid4().hex[:8]}"
+        defaults = {
+            "identifier": identifier,
+            "email": f"{identifier}@example.org",
+            "first_name": "Test",
+            "last_name": identifier,
+            "role": Role.STUDENT,
+            "password_hash": password and await hash_password(password, self.settings.bcrypt_cost),
+        }
+        return await self.insert_row(User(**defaults | overrides))
+
+    async def create_class(self, teachers=(), **overrides):
+        defaults = {"name": f"Class {uuid4().hex[:8]}", "school_year": "2026-2027"}
+        school_class = await self.insert_row(SchoolClass(**defaults | overrides))
+        for teacher in teachers:
+            await self.insert_row(ClassTeacher(class_id=school_class.id, teacher_id=teacher.id))
+        return school_class
+
+    async def create_tokens(self, user):
+        async with self.session_factory.begin() as session:
+            return await start_device_session(session, self.settings, user)

@@ -1,0 +1,3 @@
+from tierce.cli import cli
+
+cli(prog_name="python -m tierce")

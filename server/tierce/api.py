@@ -1,0 +1,23 @@
+"""The routes that the phone app calls, and their OpenAPI document."""
+
+from typing import Any
+
+from fastapi import APIRouter, FastAPI
+
+from tierce.auth.router import router as auth_router
+from tierce.exercises.router import router as exercises_router
+from tierce.health.router import router as health_router
+from tierce.schemas import ErrorResponse
+from tierce.users.router import router as users_router
+
+api_router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
+api_router.include_router(auth_router)
+api_router.include_router(exercises_router)
+api_router.include_router(health_router)
+api_router.include_router(users_router)
+
+
+def build_openapi_document() -> dict[str, Any]:
+    app = FastAPI(title="Tierce", version="1", generate_unique_id_function=lambda route: route.name)
+    app.include_router(api_router)
+    return app.openapi()

@@ -1,0 +1,88 @@
+"""Device sessions: starting, refreshing, resolving and revoking them."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tierce.auth.credentials import require_active_user
+from tierce.auth.schemas import TokenResponse
+from tierce.auth.tokens import (
+    decode_access_token,
+    decode_refresh_token,
+    encode_access_token,
+    encode_refresh_token,
+)
+from tierce.config import Settings
+from tierce.errors import AuthenticationError, ErrorCode
+from tierce.models import DeviceSession, User
+from tierce.users.service import build_profile
+
+DEVICE_SESSION_LIFETIME = timedelta(days=30)
+
+
+async def start_device_session(
+    session: AsyncSession, settings: Settings, user: User
+) -> TokenResponse:
+    expires_at = datetime.now(UTC) + DEVICE_SESSION_LIFETIME
+    device_session = DeviceSession(user_id=user.id, expires_at=expires_at)
+    session.add(device_session)
+    await session.flush()
+    return await _build_token_response(session, settings, user, device_session.id)
+
+
+async def refresh_device_session(
+    session: AsyncSession, settings: Settings, refresh_token: str
+) -> TokenResponse:
+    """Extend the session. The refresh token is not rotated, so a lost response is harmless."""
+    device_session_id = decode_refresh_token(refresh_token, settings.secret_key)
+    user = await _get_session_user(session, device_session_id)
+    require_active_user(user)
+    await session.execute(
+        update(DeviceSession)
+        .where(DeviceSession.id == device_session_id)
+        .values(expires_at=datetime.now(UTC) + DEVICE_SESSION_LIFETIME)
+    )
+    return await _build_token_response(session, settings, user, device_session_id)
+
+
+async def resolve_access_token(session: AsyncSession, settings: Settings, token: str) -> User:
+    claims = decode_access_token(token, settings.secret_key)
+    user = await _get_session_user(session, claims.device_session_id)
+    if not user.active:
+        # 401 makes the app refresh, and the refresh's 403 tells it why the session ended.
+        raise AuthenticationError(ErrorCode.INVALID_TOKEN, "the account has active=false")
+    return user
+
+
+async def revoke_device_session(
+    session: AsyncSession, settings: Settings, refresh_token: str
+) -> None:
+    device_session_id = decode_refresh_token(refresh_token, settings.secret_key)
+    await session.execute(delete(DeviceSession).where(DeviceSession.id == device_session_id))
+
+
+async def revoke_all_device_sessions(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(delete(DeviceSession).where(DeviceSession.user_id == user_id))
+
+
+async def _get_session_user(session: AsyncSession, device_session_id: UUID) -> User:
+    user = await session.scalar(
+        select(User)
+        .join(DeviceSession)
+        .where(DeviceSession.id == device_session_id, DeviceSession.expires_at > datetime.now(UTC))
+    )
+    if user is None:
+        raise AuthenticationError(ErrorCode.INVALID_TOKEN, "device session is revoked or expired")
+    return user
+
+
+async def _build_token_response(
+    session: AsyncSession, settings: Settings, user: User, device_session_id: UUID
+) -> TokenResponse:
+    return TokenResponse(
+        access_token=encode_access_token(device_session_id, settings.secret_key),
+        refresh_token=encode_refresh_token(device_session_id, settings.secret_key),
+        user=await build_profile(session, user),
+    )

@@ -1,0 +1,46 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from typing import Literal
+
+from pydantic import EmailStr, Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 12
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that migrations and most commands need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    bcrypt_cost: int = Field(default=12, ge=4, le=31)
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_weak_secret_key(cls, secret_key: SecretStr) -> SecretStr:
+        value = secret_key.get_secret_value()
+        is_short = len(value) < MIN_SECRET_KEY_LENGTH
+        is_repetitive = len(set(value)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
+        if is_short or is_repetitive:
+            raise ValueError(
+                f"SECRET_KEY needs at least {MIN_SECRET_KEY_LENGTH} random characters; "
+                "generate it with `openssl rand -base64 48`"
+            )
+        return secret_key
+
+
+class SmtpSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr = SecretStr("")
+    sender: EmailStr

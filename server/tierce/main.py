@@ -1,0 +1,43 @@
+"""Application factories. Production runs `uvicorn --factory tierce.main:create_production_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from tierce.api import api_router
+from tierce.config import Settings, SmtpSettings
+from tierce.database import create_database_engine, create_session_factory
+from tierce.error_handlers import register_error_handlers
+from tierce.mail import Mailer, SmtpMailer
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+
+
+def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+
+    @asynccontextmanager
+    async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Tierce",
+        lifespan=manage_lifespan,
+        openapi_url=None,
+        # The product promises no measurement, whatever OTEL_* variables the host sets.
+        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
+    )
+    app.state.settings = settings
+    app.state.mailer = mailer
+    app.state.session_factory = create_session_factory(engine)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.include_router(api_router)
+    register_error_handlers(app)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    return create_app(Settings(), SmtpMailer(SmtpSettings()))

@@ -1,0 +1,21 @@
+"""Every table. Importing this package completes `Base.metadata` for Alembic."""
+
+from tierce.models.auth import CodePurpose, DeviceSession, PasswordCode, RateLimitCounter
+from tierce.models.base import Base
+from tierce.models.exercises import Attempt, Exercise, ExerciseFamily
+from tierce.models.users import ClassTeacher, Role, SchoolClass, User
+
+__all__ = [
+    "Attempt",
+    "Base",
+    "ClassTeacher",
+    "CodePurpose",
+    "DeviceSession",
+    "Exercise",
+    "ExerciseFamily",
+    "PasswordCode",
+    "RateLimitCounter",
+    "Role",
+    "SchoolClass",
+    "User",
+]

@@ -1,0 +1,46 @@
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tierce.errors import ConflictError, ErrorCode
+from tierce.models import SchoolClass, User
+from tierce.users.schemas import ClassResponse, PersonResponse, ProfileResponse, UserCreate
+from tierce.users.visibility import select_visible_class_ids
+
+
+async def create_user(session: AsyncSession, fields: UserCreate) -> User:
+    """Create an account without a password."""
+    user: User | None = await session.scalar(
+        insert(User)
+        .values(fields.model_dump(by_alias=False))
+        .on_conflict_do_nothing(index_elements=[User.identifier])
+        .returning(User)
+    )
+    if user is None:
+        detail = f"identifier={fields.identifier!r} already exists"
+        raise ConflictError(ErrorCode.IDENTIFIER_TAKEN, detail)
+    return user
+
+
+async def find_user_by_identifier(session: AsyncSession, identifier: str) -> User | None:
+    """`identifier` must be normalised, which the `Identifier` field type does."""
+    return await session.scalar(select(User).where(User.identifier == identifier))
+
+
+async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
+    classes = await session.scalars(
+        select(SchoolClass)
+        .where(SchoolClass.id.in_(select_visible_class_ids(user)))
+        .order_by(SchoolClass.school_year.desc(), SchoolClass.name)
+    )
+    teacher = await session.get(User, user.teacher_id) if user.teacher_id else None
+    return ProfileResponse(
+        id=user.id,
+        identifier=user.identifier,
+        email=user.email,
+        first_name=user.first_name,
+        display_name=user.display_name,
+        role=user.role,
+        classes=[ClassResponse.model_validate(school_class) for school_class in classes],
+        teacher=PersonResponse.model_validate(teacher) if teacher else None,
+    )

@@ -1,0 +1,23 @@
+"""Which students and classes a user may see. Other features build their own rules on these."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, or_, select
+
+from tierce.models import ClassTeacher, Role, User
+
+
+def select_visible_class_ids(viewer: User) -> Select[UUID] | Select[UUID | None]:
+    """A teacher's classes, or a student's own class."""
+    if viewer.role == Role.TEACHER:
+        return select(ClassTeacher.class_id).where(ClassTeacher.teacher_id == viewer.id)
+    return select(User.class_id).where(User.id == viewer.id).correlate(None)
+
+
+def select_visible_user_ids(viewer: User) -> Select[UUID]:
+    """The users whose work `viewer` may read: themself and, for a teacher, their students."""
+    is_visible = User.id == viewer.id
+    if viewer.role == Role.TEACHER:
+        is_in_taught_class = User.class_id.in_(select_visible_class_ids(viewer))
+        is_visible = or_(is_visible, User.teacher_id == viewer.id, is_in_taught_class)
+    return select(User.id).where(is_visible).correlate(None)
