@@ -13,6 +13,7 @@ import uvicorn
 from dev import databases
 from dev.app import build_dev_settings, create_dev_app
 from dev.demo import load_demo_school, refuse_real_school
+from dev.test_support import add_test_support
 
 DEFAULT_PORT = 8000
 
@@ -35,10 +36,13 @@ def run_dev_server(
         asyncio.run(refuse_real_school(database_url))
         databases.migrate_database(database_url)
         asyncio.run(load_demo_school(settings))
+        app = create_dev_app(settings)
+        if scratch:
+            add_test_support(app)
         # A phone on the same network must reach the server, hence all interfaces.
         host = "127.0.0.1" if scratch else "0.0.0.0"
         port = int(os.environ.get("PORT", DEFAULT_PORT))
-        uvicorn.run(create_dev_app(settings), host=host, port=port)
+        uvicorn.run(app, host=host, port=port, log_level="warning" if scratch else "info")
 
 
 typer.run(run_dev_server)

@@ -31,7 +31,7 @@ DEMO_MARKER_CLASS_ID = derive_demo_id(CLASS_NAMES[0])
 
 
 async def create_people(session: AsyncSession, settings: Settings) -> DemoPeople:
-    school_year = _get_current_school_year()
+    school_year = get_current_school_year()
     classes = {
         name: SchoolClass(id=derive_demo_id(name), name=name, school_year=school_year)
         for name in CLASS_NAMES
@@ -69,7 +69,7 @@ async def create_people(session: AsyncSession, settings: Settings) -> DemoPeople
     return DemoPeople(classes, users)
 
 
-def _get_current_school_year() -> str:
+def get_current_school_year() -> str:
     today = datetime.now(UTC)
     start_year = today.year if today.month >= SCHOOL_YEAR_START_MONTH else today.year - 1
     return f"{start_year}-{start_year + 1}"

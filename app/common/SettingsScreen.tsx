@@ -1,0 +1,31 @@
+import Constants from "expo-constants";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import AppBar from "@/components/common/AppBar";
+import AppText from "@/components/common/AppText";
+import Screen from "@/components/common/Screen";
+import ScrollContent from "@/components/common/ScrollContent";
+import FailedItems from "@/components/settings/FailedItems";
+import GeneralSettings from "@/components/settings/GeneralSettings";
+import ProfileCard from "@/components/settings/ProfileCard";
+import SignOutButton from "@/components/settings/SignOutButton";
+import type { SchoolScreenProps } from "@/types/navigation";
+
+export default function SettingsScreen({ navigation }: SchoolScreenProps<"Settings">): ReactNode {
+  const { t } = useTranslation("settings");
+  return (
+    <Screen>
+      <AppBar title={t("title")} onBack={navigation.goBack} />
+      <ScrollContent>
+        <ProfileCard />
+        <FailedItems />
+        <GeneralSettings />
+        <SignOutButton />
+        <AppText variant="caption" color="textMuted" isCentered>
+          {t("version", { version: Constants.expoConfig?.version ?? "" })}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}

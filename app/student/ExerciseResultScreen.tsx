@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import ActionBar from "@/components/common/ActionBar";
+import AppBar from "@/components/common/AppBar";
+import Button from "@/components/common/Button";
+import OfflineBanner from "@/components/common/OfflineBanner";
+import Screen from "@/components/common/Screen";
+import ScrollContent from "@/components/common/ScrollContent";
+import StatusPill from "@/components/common/StatusPill";
+import PartWritingReview from "@/components/student/exercises/partWriting/PartWritingReview";
+import { useExercise } from "@/hooks/exercises/useExercise";
+import { useLocale } from "@/hooks/useLocale";
+import { useAppSelector } from "@/store/hooks";
+import { selectIsQueued } from "@/store/outbox/outbox.slice";
+import type { RootScreenProps } from "@/types/navigation";
+
+import UnavailableScreen from "../common/UnavailableScreen";
+
+const SECONDS_PER_MINUTE = 60;
+
+export default function ExerciseResultScreen({
+  navigation,
+  route,
+}: RootScreenProps<"ExerciseResult">): ReactNode {
+  const { t } = useTranslation(["exercises", "common"]);
+  const { language } = useLocale();
+  const { attempt, attemptNumber, previousBestScore } = route.params;
+  const { exercise, nextExercise } = useExercise(attempt.exerciseId);
+  const isQueued = useAppSelector((state) => selectIsQueued(state, attempt.id));
+  if (!exercise) {
+    return <UnavailableScreen />;
+  }
+
+  const subtitle = t("result.subtitle", {
+    number: attemptNumber,
+    minutes: Math.floor(attempt.durationSec / SECONDS_PER_MINUTE),
+    seconds: attempt.durationSec % SECONDS_PER_MINUTE,
+  });
+  const openExercise = (exerciseId: string): void =>
+    navigation.replace("ExerciseRunner", { exerciseId });
+
+  return (
+    <Screen>
+      <AppBar title={exercise.title[language]} subtitle={subtitle} onClose={navigation.goBack}>
+        {isQueued && <StatusPill label={t("result.queued")} tone="warning" icon="time-outline" />}
+      </AppBar>
+      <OfflineBanner />
+      <ScrollContent>
+        <PartWritingReview
+          prompt={exercise.prompt}
+          attempt={attempt}
+          previousBestScore={previousBestScore}
+        />
+      </ScrollContent>
+      <ActionBar>
+        <Button
+          label={t("common:retry")}
+          icon="refresh"
+          variant="outline"
+          onPress={() => openExercise(exercise.id)}
+        />
+        {nextExercise ? (
+          <Button label={t("result.next")} onPress={() => openExercise(nextExercise.id)} />
+        ) : (
+          <Button label={t("result.done")} onPress={navigation.goBack} />
+        )}
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+
+import ExerciseResultScreen from "./ExerciseResultScreen";
+import ExerciseRunnerScreen from "./ExerciseRunnerScreen";
+import StudentTabs from "./StudentTabs";
+import { RootStack, SCREEN_OPTIONS } from "../navigation/navigators";
+
+export default function StudentNavigator(): ReactNode {
+  return (
+    <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <RootStack.Screen name="Tabs" component={StudentTabs} />
+      {/* Swiping the piano must not leave the screen. */}
+      <RootStack.Screen
+        name="ExerciseRunner"
+        component={ExerciseRunnerScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <RootStack.Screen name="ExerciseResult" component={ExerciseResultScreen} />
+    </RootStack.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import ExercisesScreen from "./ExercisesScreen";
+import SchoolNavigator from "../common/SchoolNavigator";
+import { createTabOptions, renderTabBar, SCREEN_OPTIONS, Tabs } from "../navigation/navigators";
+
+export default function StudentTabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="ExercisesTab"
+        component={ExercisesScreen}
+        options={createTabOptions(t("tabs.exercises"), "checkbox")}
+      />
+      <Tabs.Screen
+        name="SchoolTab"
+        component={SchoolNavigator}
+        options={createTabOptions(t("tabs.school"), "school")}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+
+import AppText from "./AppText";
+
+type SectionHeaderProps = { title: string; variant?: "headline" | "title2"; trailing?: ReactNode };
+
+export default function SectionHeader({
+  title,
+  variant = "headline",
+  trailing,
+}: SectionHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant={variant} style={styles.title}>
+        {title}
+      </AppText>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the title nearer to its section than to the previous one.
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
+  title: { flex: 1 },
+});

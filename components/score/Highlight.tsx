@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { Rect } from "react-native-svg";
+
+import type { ColorName } from "@/constants/colors";
+import { useTheme } from "@/context/ThemeContext";
+import type { Bounds } from "@/music/engraving/glyphs";
+import { toPathUnits } from "@/music/engraving/shapes";
+
+type HighlightProps = { bounds: Bounds; color: ColorName; opacity?: number; cornerRadius?: number };
+
+/** A rounded rectangle in a system; dimensions are in staff spaces. */
+export default function Highlight({
+  bounds,
+  color,
+  opacity = 1,
+  cornerRadius = 0.6,
+}: HighlightProps): ReactNode {
+  return (
+    <Rect
+      x={toPathUnits(bounds.left)}
+      y={toPathUnits(bounds.top)}
+      width={toPathUnits(bounds.right - bounds.left)}
+      height={toPathUnits(bounds.bottom - bounds.top)}
+      rx={toPathUnits(cornerRadius)}
+      fill={useTheme().colors[color]}
+      fillOpacity={opacity}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+
+import ScoreThumbnail from "@/components/score/ScoreThumbnail";
+import { useLocale } from "@/hooks/useLocale";
+import { createPreviewScore } from "@/music/exercises/partWriting/preview";
+import { createPartWritingTask } from "@/music/exercises/partWriting/variant";
+import type { Exercise } from "@/types/resources";
+
+type ExercisePreviewProps = {
+  exercise: Exercise;
+  seed: number;
+  height: number;
+  staffSpace: number;
+};
+
+export default function ExercisePreview({
+  exercise,
+  seed,
+  height,
+  staffSpace,
+}: ExercisePreviewProps): ReactNode {
+  const { figureConvention } = useLocale();
+  const score = createPreviewScore(createPartWritingTask(exercise.prompt, seed), figureConvention);
+  return <ScoreThumbnail score={score} height={height} staffSpace={staffSpace} />;
+}

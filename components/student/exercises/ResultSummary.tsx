@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import AppText from "@/components/common/AppText";
+import ScoreRing from "@/components/common/ScoreRing";
+import { SPACING } from "@/constants/theme";
+
+type ResultSummaryProps = {
+  score: number;
+  errorCount: number;
+  detail: string;
+  previousBestScore: number | undefined;
+};
+
+export default function ResultSummary({
+  score,
+  errorCount,
+  detail,
+  previousBestScore,
+}: ResultSummaryProps): ReactNode {
+  const { t } = useTranslation("exercises");
+  return (
+    <View style={styles.summary}>
+      <ScoreRing score={score} label={t("result.score", { score })} size="large" />
+      <View style={styles.text}>
+        <AppText role="heading" variant="title2">
+          {t("result.errors", { count: errorCount })}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary">
+          {detail}
+        </AppText>
+        {previousBestScore !== undefined && score > previousBestScore && (
+          <AppText variant="label" color="primary">
+            {t("result.newBest", { score: previousBestScore })}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
+  text: { flex: 1 },
+});

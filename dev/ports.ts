@@ -1,0 +1,2 @@
+export const DEFAULT_API_PORT = "8000";
+export const DEFAULT_METRO_PORT = "8081";

@@ -1,0 +1,11 @@
+import { useListExercisesQuery } from "@/services/exercises.service";
+import type { Exercise } from "@/types/resources";
+
+/** Returns an exercise of the cached list, and the one after it in the curriculum. */
+export function useExercise(exerciseId: string): { exercise?: Exercise; nextExercise?: Exercise } {
+  const { data: exercises = [] } = useListExercisesQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+  });
+  const index = exercises.findIndex(({ id }) => id === exerciseId);
+  return index < 0 ? {} : { exercise: exercises[index], nextExercise: exercises[index + 1] };
+}

@@ -1,0 +1,37 @@
+export const common = {
+  appName: "Tierce",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  discard: "Discard",
+  loading: "Loading",
+  retry: "Retry",
+  offline: "You are offline",
+  offlineHint: "Work sends when you reconnect.",
+  unreachable: "The school is not answering",
+  unreachableHint: "This is the last copy saved on this phone.",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  tabs: {
+    exercises: "Exercises",
+    home: "Home",
+    homework: "Homework",
+    school: "School",
+    scores: "Scores",
+    students: "Students",
+  },
+  roles: {
+    admin: "Administrator",
+    student: "Student",
+    teacher: "Teacher",
+  },
+  storage: {
+    readFailedTitle: "Your saved work could not be opened",
+    readFailedHint: "Nothing was changed. Try again, or restart the phone.",
+  },
+  notices: {
+    writeFailed: "Could not save on this phone. Free some storage space.",
+    itemRefused: "Not sent.",
+    itemFailed: "Not sent. You can retry in Settings.",
+  },
+} as const;

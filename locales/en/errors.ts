@@ -1,0 +1,16 @@
+export const errors = {
+  accountInactive: "Account not active – contact the school",
+  forbidden: "Your account is not allowed to do this.",
+  idConflict: "The school already has a different item with this reference.",
+  identifierTaken: "This identifier is already in use.",
+  invalidCode: "This code is wrong or has expired. Check it, or ask for a new one.",
+  invalidCredentials: "Identifier or password incorrect",
+  invalidRequest: "The school could not accept this. Check what you entered.",
+  invalidToken: "Your session has ended. Sign in again.",
+  network: "The school cannot be reached. Check your connection and try again.",
+  notFound: "This is no longer available.",
+  rateLimited: "Too many tries. Wait a few minutes and try again.",
+  timeout: "The school is taking too long to answer. Try again.",
+  tooLarge: "This is too large to send.",
+  unexpected: "Something went wrong. Try again in a moment.",
+} as const;

@@ -1,0 +1,26 @@
+export const notation = {
+  voices: {
+    soprano: "Soprano",
+    alto: "Alto",
+    tenor: "Tenor",
+    bass: "Bass",
+  },
+  shortVoices: {
+    soprano: "Sop.",
+    alto: "Alto",
+    tenor: "Tenor",
+    bass: "Bass",
+  },
+  voiceSelector: "Voice",
+  lockedVoice: "{{voice}}, given",
+  piano: "Piano keyboard",
+  barAndBeat: "Bar {{bar}}, beat {{beat}}",
+  flat: "Flat",
+  natural: "Natural",
+  sharp: "Sharp",
+  undo: "Undo",
+  redo: "Redo",
+  previous: "Previous note",
+  next: "Next note",
+  delete: "Delete note",
+} as const;

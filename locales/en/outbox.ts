@@ -1,0 +1,8 @@
+export const outbox = {
+  failedTitle: "Not sent",
+  discardTitle: "Discard this item?",
+  discardHint: "It will never reach the school.",
+  kinds: {
+    attempt: "Exercise attempt",
+  },
+} as const;

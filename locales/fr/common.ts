@@ -1,0 +1,40 @@
+import type * as en from "../en";
+import type { Translation } from "../translation";
+
+export const common: Translation<typeof en.common> = {
+  appName: "Tierce",
+  back: "Retour",
+  cancel: "Annuler",
+  close: "Fermer",
+  discard: "Abandonner",
+  loading: "Chargement",
+  retry: "Réessayer",
+  offline: "Vous êtes hors ligne",
+  offlineHint: "Votre travail partira à la reconnexion.",
+  unreachable: "L’école ne répond pas",
+  unreachableHint: "Voici la dernière copie gardée sur ce téléphone.",
+  showPassword: "Afficher le mot de passe",
+  hidePassword: "Masquer le mot de passe",
+  tabs: {
+    exercises: "Exercices",
+    home: "Accueil",
+    homework: "Devoirs",
+    school: "École",
+    scores: "Partitions",
+    students: "Élèves",
+  },
+  roles: {
+    admin: "Administration",
+    student: "Élève",
+    teacher: "Professeur",
+  },
+  storage: {
+    readFailedTitle: "Impossible d’ouvrir votre travail enregistré",
+    readFailedHint: "Rien n’a été modifié. Réessayez ou redémarrez le téléphone.",
+  },
+  notices: {
+    writeFailed: "Enregistrement impossible sur ce téléphone. Libérez de l’espace.",
+    itemRefused: "Envoi refusé.",
+    itemFailed: "Échec de l’envoi. Vous pouvez réessayer dans Réglages.",
+  },
+};

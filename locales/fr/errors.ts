@@ -1,0 +1,19 @@
+import type * as en from "../en";
+import type { Translation } from "../translation";
+
+export const errors: Translation<typeof en.errors> = {
+  accountInactive: "Compte inactif – contactez l’école",
+  forbidden: "Votre compte ne permet pas cette action.",
+  idConflict: "L’école a déjà un autre élément portant cette référence.",
+  identifierTaken: "Cet identifiant est déjà utilisé.",
+  invalidCode: "Ce code est erroné ou a expiré. Vérifiez-le ou demandez-en un autre.",
+  invalidCredentials: "Identifiant ou mot de passe incorrect",
+  invalidRequest: "L’école n’a pas pu l’accepter. Vérifiez votre saisie.",
+  invalidToken: "Votre session est terminée. Reconnectez-vous.",
+  network: "L’école est injoignable. Vérifiez votre connexion et réessayez.",
+  notFound: "Cet élément n’est plus disponible.",
+  rateLimited: "Trop de tentatives. Patientez quelques minutes et réessayez.",
+  timeout: "L’école met trop de temps à répondre. Réessayez.",
+  tooLarge: "C’est trop volumineux pour être envoyé.",
+  unexpected: "Une erreur est survenue. Réessayez dans un instant.",
+};

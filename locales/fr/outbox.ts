@@ -1,0 +1,11 @@
+import type * as en from "../en";
+import type { Translation } from "../translation";
+
+export const outbox: Translation<typeof en.outbox> = {
+  failedTitle: "Envois en échec",
+  discardTitle: "Abandonner cet envoi ?",
+  discardHint: "Il ne parviendra jamais à l’école.",
+  kinds: {
+    attempt: "Tentative d’exercice",
+  },
+};

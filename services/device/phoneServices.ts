@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getRandomValues } from "expo-crypto";
+import { v4 } from "uuid";
+
+import { createConnectivity } from "./connectivity";
+import { haptics } from "./haptics";
+import { lifecycle } from "./lifecycle";
+import { secureStorage } from "./secureStorage";
+import type { DeviceServices } from "./types";
+
+const UUID_BYTE_COUNT = 16;
+
+export function createPhoneServices(): DeviceServices {
+  return {
+    connectivity: createConnectivity(),
+    createId: () => v4({ random: getRandomValues(new Uint8Array(UUID_BYTE_COUNT)) }),
+    haptics,
+    keyValueStorage: AsyncStorage,
+    lifecycle,
+    secureStorage,
+  };
+}

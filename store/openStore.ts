@@ -1,0 +1,70 @@
+import { configureStore, type Store } from "@reduxjs/toolkit";
+import { type Persistor, persistStore } from "redux-persist";
+
+import { api } from "@/services/http/api";
+
+import { BACKGROUND_TASKS } from "./backgroundTasks";
+import { postNotice } from "./notices.slice";
+import { createPersistedReducer, listCacheKeys } from "./persistence/persistedReducer";
+import type { AppDispatch, RootState, StoreContext, StoreDependencies } from "./types";
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export interface OpenedStore {
+  readonly store: AppStore;
+  /** Stops background work and writes pending changes. After a sign-out it also deletes caches. */
+  closeStore(options: { isSignedOut: boolean }): Promise<void>;
+}
+
+/**
+ * Opens the store of one account, or of nobody. Each account has its own store and storage keys,
+ * so nothing of one account is ever visible to, or sent by, the next.
+ * Rejects, leaving storage untouched, if user data cannot be read.
+ */
+export async function openStore(dependencies: StoreDependencies): Promise<OpenedStore> {
+  const { device, session } = dependencies;
+  const { store, persistor } = await createRehydratedStore(dependencies);
+  const context: StoreContext = { ...dependencies, ...store };
+  const subscriptions = [
+    device.lifecycle.subscribe(() => void persistor.flush()),
+    ...(session ? BACKGROUND_TASKS.map((startTask) => startTask(context)) : []),
+  ];
+
+  return {
+    store,
+    async closeStore({ isSignedOut }) {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      persistor.pause();
+      await persistor.flush();
+      store.dispatch(api.util.resetApiState());
+      if (isSignedOut && session) {
+        await Promise.all(
+          listCacheKeys(session.userId).map((key) => device.keyValueStorage.removeItem(key)),
+        );
+      }
+    },
+  };
+}
+
+function createRehydratedStore(
+  dependencies: StoreDependencies,
+): Promise<{ store: AppStore; persistor: Persistor }> {
+  return new Promise((resolve, reject) => {
+    const store: AppStore = configureStore({
+      reducer: createPersistedReducer({
+        storage: dependencies.device.keyValueStorage,
+        userId: dependencies.session?.userId,
+        onReadError: reject,
+        onWriteError: () => store.dispatch(postNotice({ messageKey: "writeFailed" })),
+      }),
+      middleware: (getDefaultMiddleware) =>
+        getDefaultMiddleware({
+          thunk: { extraArgument: dependencies },
+          // Both checks walk the whole cache on every action, which stalls note entry.
+          immutableCheck: false,
+          serializableCheck: false,
+        }).concat(api.middleware),
+    });
+    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+  });
+}

@@ -1,0 +1,52 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { ErrorCode } from "@/services/http/apiError";
+import type { AttemptCreate } from "@/types/resources";
+
+/** The payload of each kind of queued write. `handlers.ts` has one handler for each. */
+export interface OutboxPayloads {
+  attempt: AttemptCreate;
+}
+
+export type OutboxKind = keyof OutboxPayloads;
+
+export type OutboxItem<Kinds extends OutboxKind = OutboxKind> = {
+  [Kind in Kinds]: {
+    readonly id: string;
+    readonly kind: Kind;
+    readonly payload: OutboxPayloads[Kind];
+    /** Set when the item failed and waits for the user to retry or discard it. */
+    failureCode?: ErrorCode;
+  };
+}[Kinds];
+
+const initialState: { items: OutboxItem[] } = { items: [] };
+
+export const outboxSlice = createSlice({
+  name: "outbox",
+  initialState,
+  reducers: {
+    enqueueItem(state, { payload: item }: PayloadAction<OutboxItem>) {
+      if (!state.items.some(({ id }) => id === item.id)) {
+        state.items.push(item);
+      }
+    },
+    removeItem(state, { payload: id }: PayloadAction<string>) {
+      state.items = state.items.filter((item) => item.id !== id);
+    },
+    setItemFailure(state, { payload }: PayloadAction<{ id: string; failureCode?: ErrorCode }>) {
+      const item = state.items.find(({ id }) => id === payload.id);
+      if (item) {
+        item.failureCode = payload.failureCode;
+      }
+    },
+  },
+  selectors: {
+    selectOutboxItems: (state) => state.items,
+    selectNextItem: (state) => state.items.find((item) => !item.failureCode),
+    selectIsQueued: (state, id: string) => state.items.some((item) => item.id === id),
+  },
+});
+
+export const { enqueueItem, removeItem, setItemFailure } = outboxSlice.actions;
+export const { selectOutboxItems, selectNextItem, selectIsQueued } = outboxSlice.selectors;

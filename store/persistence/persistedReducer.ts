@@ -1,0 +1,94 @@
+import { combineReducers, type Reducer } from "@reduxjs/toolkit";
+import {
+  createMigrate,
+  getStoredState,
+  type PersistConfig,
+  type PersistedState,
+  persistReducer,
+} from "redux-persist";
+
+import type { KeyValueStorage } from "@/services/device/types";
+
+import { type SliceName, SLICES, type StorageScope } from "../slices";
+import type { RootState } from "../types";
+import { MIGRATIONS, STORAGE_VERSION } from "./migrations";
+import { QUERY_CACHE_CONFIG } from "./queryCache";
+
+const SLICE_NAMES = Object.keys(SLICES) as SliceName[];
+
+export interface PersistenceOptions {
+  readonly storage: KeyValueStorage;
+  readonly userId: string | undefined;
+  readonly onReadError: (error: unknown) => void;
+  readonly onWriteError: () => void;
+}
+
+export function createPersistedReducer(options: PersistenceOptions): Reducer<RootState> {
+  const reducers = SLICE_NAMES.map((name) => [name, persistSlice(name, options)]);
+  return combineReducers(Object.fromEntries(reducers) as Record<SliceName, Reducer>);
+}
+
+export function listCacheKeys(userId: string): string[] {
+  return SLICE_NAMES.filter((name) => SLICES[name].scope === "cache").map((name) =>
+    getAccountKey(userId, name),
+  );
+}
+
+function getAccountKey(userId: string, name: SliceName): string {
+  return `account.${userId}.${name}`;
+}
+
+function findStorageKey(name: SliceName, userId: string | undefined): string | undefined {
+  const scope: StorageScope = SLICES[name].scope;
+  if (scope === "device") {
+    return `device.${name}`;
+  }
+  return userId && scope !== "memory" ? getAccountKey(userId, name) : undefined;
+}
+
+function persistSlice(name: SliceName, options: PersistenceOptions): Reducer {
+  const reducer = SLICES[name].reducer as Reducer;
+  const key = findStorageKey(name, options.userId);
+  if (!key) {
+    return reducer;
+  }
+  const isCache = SLICES[name].scope === "cache";
+  const config: PersistConfig<unknown> = {
+    key,
+    keyPrefix: "",
+    storage: options.storage,
+    version: STORAGE_VERSION,
+    // After its default timeout redux-persist would write the initial state over stored data.
+    timeout: 0,
+    getStoredState: isCache ? readCache : () => readUserData(name, config, options),
+    writeFailHandler: options.onWriteError,
+    ...(name === "api" && QUERY_CACHE_CONFIG),
+  };
+  return persistReducer(config, reducer);
+}
+
+async function readCache(config: PersistConfig<unknown>): Promise<PersistedState> {
+  const state = (await getStoredState(config).catch(() => undefined)) as PersistedState;
+  return state?._persist?.version === STORAGE_VERSION ? state : undefined;
+}
+
+async function readUserData(
+  name: SliceName,
+  config: PersistConfig<unknown>,
+  { storage, onReadError }: PersistenceOptions,
+): Promise<PersistedState> {
+  try {
+    const state = await getStoredState(config).catch(async (error: unknown) => {
+      if (!(error instanceof SyntaxError)) {
+        throw error;
+      }
+      // Reading it again cannot succeed, so the value is set aside and the slice starts empty.
+      await storage.setItem(`${config.key}.corrupt`, (await storage.getItem(config.key)) ?? "");
+    });
+    return await createMigrate(MIGRATIONS[name] ?? {})(state as PersistedState, STORAGE_VERSION);
+  } catch (error) {
+    onReadError(error);
+    // A rejection would make redux-persist write the initial state; a pending read writes nothing.
+    return new Promise(() => undefined);
+  }
+}

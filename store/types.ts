@@ -1,0 +1,31 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import type { AxiosInstance } from "axios";
+
+import type { DeviceServices, Unsubscribe } from "@/services/device/types";
+import type { Session } from "@/services/session/session";
+
+import type { SliceName, SLICES } from "./slices";
+
+/** The thunks' extra argument. */
+export interface StoreDependencies {
+  readonly device: DeviceServices;
+  /** The session's client, or the public one when nobody is signed in. */
+  readonly http: AxiosInstance;
+  readonly session: Session | undefined;
+}
+
+export type RootState = { [Name in SliceName]: ReturnType<(typeof SLICES)[Name]["reducer"]> };
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  StoreDependencies,
+  UnknownAction
+>;
+
+/** What background work receives. */
+export interface StoreContext extends StoreDependencies {
+  readonly dispatch: AppDispatch;
+  readonly getState: () => RootState;
+  readonly subscribe: (listener: () => void) => Unsubscribe;
+}

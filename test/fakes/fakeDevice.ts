@@ -1,0 +1,48 @@
+import { randomUUID } from "node:crypto";
+
+export class FakeStorage {
+  values = new Map();
+
+  async getItem(key) {
+    return this.values.get(key) ?? null;
+  }
+
+  async setItem(key, value) {
+    this.values.set(key, value);
+  }
+
+  async removeItem(key) {
+    this.values.delete(key);
+  }
+}
+
+/** A device state, such as connectivity, that a test sets with `setValue`. */
+class FakeSignal {
+  listeners = new Set();
+
+  constructor(value) {
+    this.value = value;
+  }
+
+  subscribe(listener) {
+    this.listeners.add(listener);
+    listener(this.value);
+    return () => this.listeners.delete(listener);
+  }
+
+  setValue(value) {
+    this.value = value;
+    this.listeners.forEach((listener) => listener(value));
+  }
+}
+
+export function createFakeDevice() {
+  return {
+    connectivity: new FakeSignal(true),
+    createId: randomUUID,
+    haptics: { playEffect: () => undefined },
+    keyValueStorage: new FakeStorage(),
+    lifecycle: new FakeSignal(true),
+    secureStorage: new FakeStorage(),
+  };
+}

@@ -1,0 +1,45 @@
+import { openExercise, playChords } from "../browser/exerciseActions";
+import { expect, test } from "../browser/fixtures";
+import { FLAWLESS_CHORDS, PARALLEL_FIFTHS_CHORDS } from "../factories/answers";
+
+test("part writing @wide", async ({ app, student }) => {
+  await app.signIn(student);
+  await openExercise(app, "voiceLeading-1");
+  await playChords(app, [...PARALLEL_FIFTHS_CHORDS.slice(0, 7), "B4 G4 B3", "G4 E4 C4"]);
+  await app.pressButton("exercises:runner.submit");
+  await app.captureScreen("result-errors");
+  await app.pressButton("close");
+
+  await openExercise(app, "voiceLeading-3");
+  await playChords(app, ["A4 F4 C4", "A#4 E4 C4", "C5 F4 C4", "D5 F4 A#3", "C5 G4"]);
+  await app.captureScreen("runner");
+  await app.pressButton("exercises:runner.submit");
+  await app.captureScreen("runner-incomplete");
+  await app.pressButton("cancel");
+
+  await app.pressButton("close");
+  await expect(app.getControl("button", "exercises:continue")).toBeVisible();
+  await app.captureScreen("exercises");
+});
+
+test("perfect result, queued", async ({ app, student }) => {
+  await app.signIn(student);
+  await openExercise(app, "voiceLeading-1");
+  await app.setOffline(true);
+  await playChords(app, FLAWLESS_CHORDS);
+  await app.pressButton("exercises:runner.submit");
+  await expect(app.getText(app.t("exercises:result.queued"))).toBeVisible();
+  await app.captureScreen("result-perfect-queued");
+});
+
+test("exercise list states", async ({ app, page, student }) => {
+  const heldRoutes = [];
+  await page.route("**/exercises", (route) => heldRoutes.push(route));
+  await app.signIn(student);
+  await app.openTab("exercises");
+  await app.captureScreen("exercises-loading");
+
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(app.getControl("button", "retry")).toBeVisible();
+  await app.captureScreen("exercises-error");
+});

@@ -1,0 +1,18 @@
+import { expect, getDemoAccount, test } from "../browser/fixtures";
+
+test("school and settings", async ({ app, page }) => {
+  await app.signIn(getDemoAccount("lea.moreau"));
+  await app.openTab("school");
+  await app.captureScreen("school");
+
+  await app.pressRow(app.t("settings:title"));
+  await app.captureScreen("settings");
+
+  await app.pressRow(app.t("settings:language"));
+  await app.captureScreen("settings-language");
+  await app.pressButton("close");
+
+  await app.pressButton("settings:signOut");
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await app.captureScreen("settings-confirm-sign-out");
+});

@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { AttemptCreate } from "./resources";
+
+/** The screens of the School tab, which keep the tab bar. */
+export type SchoolStackParams = {
+  School: undefined;
+  Settings: undefined;
+};
+
+export type TabParams = {
+  ExercisesTab: undefined;
+  SchoolTab: NavigatorScreenParams<SchoolStackParams> | undefined;
+};
+
+/** The screens that cover the tab bar. Each role's navigator registers only its own. */
+export type RootStackParams = {
+  SignIn: undefined;
+  ForgotPassword: { identifier: string };
+  ResetPassword: { identifier: string; isCodeSent: boolean };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  ExerciseRunner: { exerciseId: string };
+  ExerciseResult: { attempt: AttemptCreate; attemptNumber: number; previousBestScore?: number };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export type SchoolScreenProps<Name extends keyof SchoolStackParams> = NativeStackScreenProps<
+  SchoolStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation()`
+    interface RootParamList extends RootStackParams {}
+  }
+}
