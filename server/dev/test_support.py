@@ -1,6 +1,7 @@
 """Routes that only the scratch server of the browser tests has."""
 
 import secrets
+from datetime import UTC, datetime
 from pathlib import Path
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from dev.demo.people import get_current_school_year
 from tierce.auth.passwords import hash_password
 from tierce.dependencies import AppSettings, DatabaseSession
 from tierce.models import ClassTeacher, Role, SchoolClass, User
+from tierce.progress import ranking
 from tierce.schemas import ApiModel
 from tierce.users.schemas import UserCreate
 from tierce.users.service import create_user
@@ -73,6 +75,11 @@ async def create_classroom(session: DatabaseSession, settings: AppSettings) -> C
 @router.post("/users/{user_id}/deactivate")
 async def deactivate_user(user_id: UUID, session: DatabaseSession) -> None:
     (await session.get_one(User, user_id)).active = False
+
+
+@router.post("/grades")
+async def compute_grades(session: DatabaseSession) -> None:
+    await ranking.compute_grades(session, datetime.now(UTC))
 
 
 def add_test_support(app: FastAPI) -> None:

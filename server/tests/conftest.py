@@ -4,6 +4,7 @@ from httpx2 import ASGITransport, AsyncClient
 from dev.databases import create_scratch_database
 from tests.factories import Factory, RecordingMailer
 from tierce.config import Settings
+from tierce.curriculum.loader import install_curriculum
 from tierce.main import create_app
 from tierce.models import Base, Role
 
@@ -26,6 +27,8 @@ def settings(database_url):
 @pytest.fixture(scope="session")
 async def running_app(settings):
     app = create_app(settings, RecordingMailer())
+    # The nightly job would write to the tables during a test.
+    app.state.scheduler.remove_all_jobs()
     async with app.router.lifespan_context(app):
         yield app
 
@@ -53,6 +56,12 @@ def session_factory(app):
 @pytest.fixture
 def factory(session_factory, settings):
     return Factory(session_factory, settings)
+
+
+@pytest.fixture
+async def curriculum(session_factory):
+    async with session_factory.begin() as session:
+        await install_curriculum(session)
 
 
 @pytest.fixture

@@ -6,6 +6,8 @@ from sqlalchemy import update
 from tierce.auth.passwords import hash_password
 from tierce.auth.service import start_device_session
 from tierce.models import ClassTeacher, Role, SchoolClass, User
+from tierce.school.schemas import SchoolSettingsFields
+from tierce.school.service import save_school_settings
 
 PASSWORD = secrets.token_urlsafe(12)
 
@@ -60,3 +62,7 @@ class Factory:
     async def create_tokens(self, user):
         async with self.session_factory.begin() as session:
             return await start_device_session(session, self.settings, user)
+
+    async def save_school_settings(self, **fields):
+        async with self.session_factory.begin() as session:
+            await save_school_settings(session, SchoolSettingsFields(**fields))

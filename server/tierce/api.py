@@ -7,6 +7,7 @@ from fastapi import APIRouter, FastAPI
 from tierce.auth.router import router as auth_router
 from tierce.exercises.router import router as exercises_router
 from tierce.health.router import router as health_router
+from tierce.progress.router import router as progress_router
 from tierce.schemas import ErrorResponse
 from tierce.users.router import router as users_router
 
@@ -14,6 +15,7 @@ api_router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
 api_router.include_router(auth_router)
 api_router.include_router(exercises_router)
 api_router.include_router(health_router)
+api_router.include_router(progress_router)
 api_router.include_router(users_router)
 
 

@@ -4,6 +4,7 @@ import asyncio
 import json
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
+from datetime import UTC, datetime
 from typing import Annotated, TypeVar
 
 import typer
@@ -18,6 +19,7 @@ from tierce.curriculum.loader import install_curriculum
 from tierce.database import open_transaction
 from tierce.errors import DomainError
 from tierce.models import Role
+from tierce.progress import ranking
 from tierce.users.schemas import UserCreate
 from tierce.users.service import create_user
 
@@ -71,6 +73,13 @@ def create_admin(
 
     run_transaction(insert_admin)
     typer.echo(f"Created administrator {identifier}.")
+
+
+@cli.command()
+def compute_grades() -> None:
+    """Compute the yearly grades now, without waiting for the night."""
+    run_transaction(lambda session: ranking.compute_grades(session, datetime.now(UTC)))
+    typer.echo("The grades are up to date.")
 
 
 @cli.command()

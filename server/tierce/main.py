@@ -11,16 +11,21 @@ from tierce.config import Settings, SmtpSettings
 from tierce.database import create_database_engine, create_session_factory
 from tierce.error_handlers import register_error_handlers
 from tierce.mail import Mailer, SmtpMailer
+from tierce.nightly.scheduler import create_scheduler
 
 MAX_JSON_BODY_BYTES = 256 * 1024
 
 
 def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+    scheduler = create_scheduler(session_factory)
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        scheduler.start()
         yield
+        scheduler.shutdown()
         await engine.dispose()
 
     app = FastAPI(
@@ -32,7 +37,8 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     )
     app.state.settings = settings
     app.state.mailer = mailer
-    app.state.session_factory = create_session_factory(engine)
+    app.state.session_factory = session_factory
+    app.state.scheduler = scheduler
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.include_router(api_router)
     register_error_handlers(app)

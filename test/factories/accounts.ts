@@ -8,6 +8,7 @@ export function createProfile(overrides = {}) {
     role: "student",
     classes: [{ id: "class-1", name: "Harmony II", schoolYear: "2026-2027" }],
     teacher: { id: "teacher-1", displayName: "Irène Fabre" },
+    timeZone: "Europe/Paris",
     ...overrides,
   };
 }

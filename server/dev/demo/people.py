@@ -11,10 +11,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tierce.auth.passwords import hash_password
 from tierce.config import Settings
 from tierce.models import ClassTeacher, Role, SchoolClass, User
+from tierce.school.schemas import SchoolSettingsFields
+from tierce.school.school_year import get_school_year
 
 ACCOUNTS_PATH = Path(__file__).parents[3] / "dev" / "accounts.json"
 CLASS_NAMES = ["Harmony I", "Harmony II"]
-SCHOOL_YEAR_START_MONTH = 9
 
 
 @dataclass(frozen=True)
@@ -70,6 +71,4 @@ async def create_people(session: AsyncSession, settings: Settings) -> DemoPeople
 
 
 def get_current_school_year() -> str:
-    today = datetime.now(UTC)
-    start_year = today.year if today.month >= SCHOOL_YEAR_START_MONTH else today.year - 1
-    return f"{start_year}-{start_year + 1}"
+    return get_school_year(SchoolSettingsFields(), datetime.now(UTC)).label

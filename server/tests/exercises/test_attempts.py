@@ -6,6 +6,8 @@ import pytest
 
 from tierce.models import Role
 
+pytestmark = pytest.mark.usefixtures("curriculum")
+
 
 def build_attempt(**overrides):
     return {

@@ -1,7 +1,10 @@
+import pytest
 from sqlalchemy import update
 
 from tierce.curriculum.loader import install_curriculum
 from tierce.models import Exercise
+
+pytestmark = pytest.mark.usefixtures("curriculum")
 
 
 async def test_exercises_are_listed_in_curriculum_order(student_client):

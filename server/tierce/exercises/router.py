@@ -16,6 +16,8 @@ from tierce.exercises.schemas import (
 from tierce.http_cache import apply_etag
 from tierce.schemas import NonNegativeInt32
 
+StudentIdQuery = Annotated[UUID | None, Query(alias="studentId")]
+
 router = APIRouter(tags=["exercises"])
 
 
@@ -41,7 +43,7 @@ async def create_attempt(
 async def list_attempts(
     session: DatabaseSession,
     user: CurrentUser,
-    student_id: Annotated[UUID | None, Query(alias="studentId")] = None,
+    student_id: StudentIdQuery = None,
     limit: Annotated[int, Query(ge=1, le=100)] = 20,
     offset: NonNegativeInt32 = 0,
 ) -> list[AttemptResponse]:

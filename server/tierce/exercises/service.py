@@ -2,13 +2,14 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.errors import ConflictError, ErrorCode, NotFoundError
 from tierce.exercises.schemas import AttemptCreate, AttemptSummaryResponse
 from tierce.models import Attempt, Exercise, User
+from tierce.school.school_year import SchoolYear
 from tierce.users.visibility import select_visible_user_ids
 
 
@@ -25,6 +26,10 @@ async def get_exercises_version(session: AsyncSession) -> str:
 
 def select_visible_attempts(viewer: User) -> Select[Attempt]:
     return select(Attempt).where(Attempt.user_id.in_(select_visible_user_ids(viewer)))
+
+
+def is_in_school_year(year: SchoolYear) -> ColumnElement[bool]:
+    return and_(Attempt.created_at >= year.starts_at, Attempt.created_at < year.ends_at)
 
 
 async def record_attempt(session: AsyncSession, student: User, fields: AttemptCreate) -> Attempt:

@@ -3,6 +3,8 @@
 from tierce.models.auth import CodePurpose, DeviceSession, PasswordCode, RateLimitCounter
 from tierce.models.base import Base
 from tierce.models.exercises import Attempt, Exercise, ExerciseFamily
+from tierce.models.progress import YearGrade, YearRanking
+from tierce.models.school import CohortScope, SchoolSettings
 from tierce.models.users import ClassTeacher, Role, SchoolClass, User
 
 __all__ = [
@@ -10,6 +12,7 @@ __all__ = [
     "Base",
     "ClassTeacher",
     "CodePurpose",
+    "CohortScope",
     "DeviceSession",
     "Exercise",
     "ExerciseFamily",
@@ -17,5 +20,8 @@ __all__ = [
     "RateLimitCounter",
     "Role",
     "SchoolClass",
+    "SchoolSettings",
     "User",
+    "YearGrade",
+    "YearRanking",
 ]

@@ -2,7 +2,7 @@ import unicodedata
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr
+from pydantic import AfterValidator, EmailStr, Field
 
 from tierce.models import Role
 from tierce.schemas import ApiModel, ShortText
@@ -45,3 +45,4 @@ class ProfileResponse(PersonResponse):
     role: Role
     classes: list[ClassResponse]
     teacher: PersonResponse | None
+    time_zone: str = Field(description="The school's IANA time zone.")

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.errors import ConflictError, ErrorCode
 from tierce.models import SchoolClass, User
+from tierce.school.service import get_school_settings
 from tierce.users.schemas import ClassResponse, PersonResponse, ProfileResponse, UserCreate
 from tierce.users.visibility import select_visible_class_ids
 
@@ -43,4 +44,5 @@ async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
         role=user.role,
         classes=[ClassResponse.model_validate(school_class) for school_class in classes],
         teacher=PersonResponse.model_validate(teacher) if teacher else None,
+        time_zone=(await get_school_settings(session)).time_zone.key,
     )
