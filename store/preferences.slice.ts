@@ -1,14 +1,21 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { STANDARD_REFERENCE_HZ } from "@/music/theory/frequency";
 import type { Language } from "@/types/resources";
 
 /** Settings of the phone, shared by its accounts and in force before sign-in. */
 export interface Preferences {
   language: Language | "system";
   appearance: "light" | "dark" | "system";
+  /** The frequency of A4, for detection and playback. */
+  referenceHz: number;
 }
 
-const initialState: Preferences = { language: "system", appearance: "system" };
+const initialState: Preferences = {
+  language: "system",
+  appearance: "system",
+  referenceHz: STANDARD_REFERENCE_HZ,
+};
 
 export const preferencesSlice = createSlice({
   name: "preferences",

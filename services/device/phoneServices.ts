@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getRandomValues } from "expo-crypto";
 import { v4 } from "uuid";
 
+import { PianoSynth } from "./audio/pianoSynth";
 import { createConnectivity } from "./connectivity";
 import { haptics } from "./haptics";
 import { lifecycle } from "./lifecycle";
@@ -18,5 +19,6 @@ export function createPhoneServices(): DeviceServices {
     keyValueStorage: AsyncStorage,
     lifecycle,
     secureStorage,
+    synth: new PianoSynth(),
   };
 }

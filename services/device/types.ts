@@ -1,3 +1,5 @@
+import type { Synth } from "./audio/types";
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -32,4 +34,5 @@ export interface DeviceServices {
   readonly keyValueStorage: KeyValueStorage;
   readonly lifecycle: AppLifecycle;
   readonly secureStorage: SecureStorage;
+  readonly synth: Synth;
 }

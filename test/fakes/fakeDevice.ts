@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { FakeSynth } from "./fakeSynth";
+
 export class FakeStorage {
   values = new Map();
 
@@ -44,5 +46,6 @@ export function createFakeDevice() {
     keyValueStorage: new FakeStorage(),
     lifecycle: new FakeSignal(true),
     secureStorage: new FakeStorage(),
+    synth: new FakeSynth(),
   };
 }
