@@ -4,12 +4,14 @@ import type { Score, ScoreEvent, ScorePosition, StaffMeasure } from "./model";
 import { getDiatonicIndex } from "../theory/pitch";
 import type { Pitch } from "../theory/pitch";
 
+/** Orders the notes of a chord: lowest on the staff first. */
+export function comparePitches(first: Pitch, second: Pitch): number {
+  return getDiatonicIndex(first) - getDiatonicIndex(second) || first.alter - second.alter;
+}
+
 /** Returns a note or chord, or a rest if `pitches` is empty. */
 export function createEvent(duration: Duration, pitches: readonly Pitch[]): ScoreEvent {
-  const sortedPitches = [...pitches].sort(
-    (first, second) =>
-      getDiatonicIndex(first) - getDiatonicIndex(second) || first.alter - second.alter,
-  );
+  const sortedPitches = [...pitches].sort(comparePitches);
   return { duration, notes: sortedPitches.map((pitch) => ({ pitch })) };
 }
 

@@ -4,6 +4,7 @@ import type { Clef } from "./clef";
 import type { Duration, Ticks } from "./duration";
 import type { TimeSignature } from "./timeSignature";
 import type { FigureConvention } from "../theory/figuredBass";
+import type { Interval } from "../theory/interval";
 import type { Key } from "../theory/key";
 import type { Pitch } from "../theory/pitch";
 
@@ -64,16 +65,21 @@ export interface Measure {
   readonly startsRepeat?: boolean;
   /** By default a single line, and a final barline in the last measure. */
   readonly endBarline?: "single" | "double" | "final" | "repeat";
+  /** Set on each measure under a volta bracket: the passes, from 1, in which it is played. */
+  readonly endingNumbers?: readonly number[];
 }
 
 /** Consecutive staves that one performer reads; several are joined by a brace. */
 export interface Part {
   readonly name: string;
   readonly staffCount: number;
+  /** For a transposing instrument: the interval from the written pitch to the sounding one. */
+  readonly transposition?: Interval;
 }
 
 export interface Score {
   readonly title: string;
+  readonly composer?: string;
   readonly figureConvention: FigureConvention;
   readonly parts: readonly Part[];
   readonly measures: readonly Measure[];

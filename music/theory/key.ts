@@ -50,6 +50,14 @@ export function getKeyFifths(key: Key): number {
   return getFifthsIndex(key.tonic) + SIGNATURE_OFFSETS[key.mode];
 }
 
+/** Returns the key of `mode` whose signature is `fifths`. */
+export function createKey(fifths: number, mode: Mode): Key {
+  const stepCount = STEPS_BY_FIFTHS.length;
+  const index = fifths - SIGNATURE_OFFSETS[mode] + 1;
+  const alter = Math.floor(index / stepCount);
+  return { tonic: { step: getItem(STEPS_BY_FIFTHS, index - alter * stepCount), alter }, mode };
+}
+
 /** Returns the alteration that a key signature of `fifths` gives to `step`. */
 export function getSignatureAlter(fifths: number, step: Step): number {
   const stepCount = STEPS_BY_FIFTHS.length;

@@ -1,6 +1,6 @@
 import { parseAlter } from "./pitch";
 
-const DEGREE_SYMBOLS = ["I", "II", "III", "IV", "V", "VI", "VII"];
+export const DEGREE_SYMBOLS = ["I", "II", "III", "IV", "V", "VI", "VII"];
 const CHORD_NAMES = ["N", "It", "Fr", "Ger", "Sw", "Cad"] as const;
 const NUMERAL_PATTERN = /^(b*|#*)(N|It|Fr|Ger|Sw|Cad|[IV]+|[iv]+)([oø+]?)(\d*)(?:\/(.+))?$/;
 

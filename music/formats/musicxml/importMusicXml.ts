@@ -1,0 +1,71 @@
+import { FIGURE_CONVENTION_FIELD } from "./extensions";
+import { ImportError, MAX_SCORE_BYTES } from "./importError";
+import { type Omission, OMISSIONS } from "./omissions";
+import { buildMeasures } from "./read/buildMeasures";
+import { readParts } from "./read/parts";
+import { normalizeText } from "./read/text";
+import type { ImportContext } from "./read/types";
+import { findChild, getChildText, listChildren, parseXml, type XmlElement } from "./read/xmlTree";
+import type { Score } from "../../score/model";
+
+const ROOT_NAMES = ["score-partwise", "score-timewise"];
+
+export interface ImportResult {
+  readonly score: Score;
+  readonly omissions: readonly Omission[];
+}
+
+/** Throws `ImportError` if `text` is malformed, past a limit, or has a note that cannot be kept. */
+export function importMusicXml(text: string): ImportResult {
+  const root = parseRoot(text);
+  const identification = findChild(root, "identification");
+  const conventionField = findChild(identification, "miscellaneous")?.children.find(
+    ({ attributes }) => attributes.name === FIGURE_CONVENTION_FIELD,
+  );
+  const context: ImportContext = { isNative: conventionField !== undefined, omissions: new Set() };
+  const parts = readParts(root, context);
+  const composer = readComposer(root, context);
+  const score: Score = {
+    title: readTitle(root, context),
+    ...(composer && { composer }),
+    figureConvention: conventionField?.text.trim() === "french" ? "french" : "standard",
+    parts: parts.map(({ name, state: { staffCount, transposition } }) =>
+      transposition ? { name, staffCount, transposition } : { name, staffCount },
+    ),
+    measures: buildMeasures(parts, context),
+  };
+  return { score, omissions: OMISSIONS.filter((omission) => context.omissions.has(omission)) };
+}
+
+function parseRoot(text: string): XmlElement {
+  if (text.length > MAX_SCORE_BYTES) {
+    throw new ImportError("fileTooLarge");
+  }
+  const xml = text.trimStart();
+  const topLevelElements = xml.startsWith("<") ? parseXml(xml).children : [];
+  const root = topLevelElements.find(({ name }) => ROOT_NAMES.includes(name));
+  if (!root) {
+    throw new ImportError("notMusicXml");
+  }
+  return root;
+}
+
+function readTitle(root: XmlElement, context: ImportContext): string {
+  return (
+    normalizeText(findChild(findChild(root, "work"), "work-title")?.text, context) ||
+    normalizeText(findChild(root, "movement-title")?.text, context) ||
+    normalizeText(findCredit(root, "title"), context)
+  );
+}
+
+function readComposer(root: XmlElement, context: ImportContext): string {
+  const creators = listChildren(findChild(root, "identification"), "creator");
+  const composer = creators.find(({ attributes }) => attributes.type === "composer");
+  return normalizeText(composer?.text ?? findCredit(root, "composer"), context);
+}
+
+function findCredit(root: XmlElement, type: string): string | undefined {
+  const credits = listChildren(root, "credit");
+  const credit = credits.find((element) => getChildText(element, "credit-type") === type);
+  return findChild(credit, "credit-words")?.text;
+}
