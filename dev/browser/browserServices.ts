@@ -2,6 +2,7 @@ import { createPhoneServices } from "@/services/device/phoneServices";
 import type { DeviceServices } from "@/services/device/types";
 
 import { browserConnectivity } from "./connectivity";
+import { browserDocumentPicker, browserFileSharing, browserPrinter } from "./documents";
 
 /** The phone's services, with a stand-in for each one that has no browser form. */
 export function createBrowserServices(): DeviceServices {
@@ -9,7 +10,10 @@ export function createBrowserServices(): DeviceServices {
   return {
     ...phoneServices,
     connectivity: browserConnectivity,
+    documentPicker: browserDocumentPicker,
+    fileSharing: browserFileSharing,
     haptics: { playEffect: () => undefined },
+    printer: browserPrinter,
     secureStorage: phoneServices.keyValueStorage,
   };
 }

@@ -5,4 +5,5 @@ export { exercises } from "./exercises";
 export { harmony } from "./harmony";
 export { notation } from "./notation";
 export { outbox } from "./outbox";
+export { scoreFiles } from "./scoreFiles";
 export { settings } from "./settings";

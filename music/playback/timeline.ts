@@ -54,7 +54,7 @@ function listPartNotes(measures: readonly PlayedMeasure[], part: PartStaves): Ti
     const velocity = Math.min(MAX_VELOCITY, getVelocity(startTicks) + accent);
 
     for (const { pitch, isTied } of event.notes) {
-      const midiNumber = getMidiNumber(pitch);
+      const midiNumber = getMidiNumber(pitch) + (part.transposition?.semitones ?? 0);
       const tieKey = `${position.staffIndex} ${position.voiceIndex} ${midiNumber}`;
       const tiedNote = openTies.get(tieKey);
       const isContinuation =

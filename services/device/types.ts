@@ -1,4 +1,5 @@
 import type { Synth } from "./audio/types";
+import type { DocumentPicker, FileSharing, Printer } from "./documents/types";
 
 export type Unsubscribe = () => void;
 
@@ -30,9 +31,12 @@ export interface Haptics {
 export interface DeviceServices {
   readonly connectivity: Connectivity;
   readonly createId: () => string;
+  readonly documentPicker: DocumentPicker;
+  readonly fileSharing: FileSharing;
   readonly haptics: Haptics;
   readonly keyValueStorage: KeyValueStorage;
   readonly lifecycle: AppLifecycle;
+  readonly printer: Printer;
   readonly secureStorage: SecureStorage;
   readonly synth: Synth;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { FakeDocumentPicker, FakeFileSharing, FakePrinter } from "./fakeDocuments";
 import { FakeSynth } from "./fakeSynth";
 
 export class FakeStorage {
@@ -42,9 +43,12 @@ export function createFakeDevice() {
   return {
     connectivity: new FakeSignal(true),
     createId: randomUUID,
+    documentPicker: new FakeDocumentPicker(),
+    fileSharing: new FakeFileSharing(),
     haptics: { playEffect: () => undefined },
     keyValueStorage: new FakeStorage(),
     lifecycle: new FakeSignal(true),
+    printer: new FakePrinter(),
     secureStorage: new FakeStorage(),
     synth: new FakeSynth(),
   };

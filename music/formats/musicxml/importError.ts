@@ -6,7 +6,6 @@ export const MAX_STAFF_COUNT = 32;
 export type ImportErrorCode =
   | "fileTooLarge"
   | "invalidArchive"
-  | "unsupportedEncoding"
   | "malformedXml"
   | "notMusicXml"
   | "noMeasures"
@@ -34,6 +33,12 @@ export class ImportError extends Error {
     super(`MusicXML import failed with code=${code} details=${JSON.stringify(details)}`);
     this.code = code;
     this.details = details;
+  }
+}
+
+export function checkScoreSize(byteCount: number): void {
+  if (byteCount > MAX_SCORE_BYTES) {
+    throw new ImportError("fileTooLarge");
   }
 }
 

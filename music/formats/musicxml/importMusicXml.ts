@@ -1,5 +1,5 @@
 import { FIGURE_CONVENTION_FIELD } from "./extensions";
-import { ImportError, MAX_SCORE_BYTES } from "./importError";
+import { checkScoreSize, ImportError } from "./importError";
 import { type Omission, OMISSIONS } from "./omissions";
 import { buildMeasures } from "./read/buildMeasures";
 import { readParts } from "./read/parts";
@@ -38,9 +38,7 @@ export function importMusicXml(text: string): ImportResult {
 }
 
 function parseRoot(text: string): XmlElement {
-  if (text.length > MAX_SCORE_BYTES) {
-    throw new ImportError("fileTooLarge");
-  }
+  checkScoreSize(text.length);
   const xml = text.trimStart();
   const topLevelElements = xml.startsWith("<") ? parseXml(xml).children : [];
   const root = topLevelElements.find(({ name }) => ROOT_NAMES.includes(name));

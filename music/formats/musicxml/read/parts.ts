@@ -3,7 +3,7 @@ import type { DraftPart } from "./buildMeasures";
 import { MeasureReader } from "./measureReader";
 import { normalizeText } from "./text";
 import type { ImportContext, PartState } from "./types";
-import { findChild, listChildren, readInteger, type XmlElement } from "./xmlTree";
+import { findChild, listChildren, parseInteger, type XmlElement } from "./xmlTree";
 import { getItem, getLastItem, groupBy } from "../../../arrays";
 import { CLEFS } from "../../../score/clef";
 import { TICKS_PER_QUARTER } from "../../../score/duration";
@@ -81,7 +81,7 @@ function countStaves(measures: readonly XmlElement[]): number {
   return measures
     .flatMap((measure) => listChildren(measure, "attributes"))
     .flatMap((attributes) => listChildren(attributes, "staves"))
-    .reduce((count, staves) => Math.max(count, readInteger(staves, 0, Infinity)), 1);
+    .reduce((count, staves) => Math.max(count, parseInteger(staves.text, 1, Infinity) ?? 1), 1);
 }
 
 function createPartState(staffCount: number, context: ImportContext): PartState {

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import InlineNotice from "@/components/common/InlineNotice";
+import {
+  type ImportError,
+  MAX_MEASURE_COUNT,
+  MAX_SCORE_MEGABYTES,
+  MAX_STAFF_COUNT,
+} from "@/music/formats/musicxml/importError";
+
+const LIMITS = {
+  maxMegabytes: MAX_SCORE_MEGABYTES,
+  maxMeasureCount: MAX_MEASURE_COUNT,
+  maxStaffCount: MAX_STAFF_COUNT,
+};
+
+type RefusalNoticeProps = { error: ImportError };
+
+export default function RefusalNotice({ error }: RefusalNoticeProps): ReactNode {
+  const { t } = useTranslation("scoreFiles");
+  const { lineNumber = "", measureNumber = "", elementName = "" } = error.details;
+  const values = { ...LIMITS, lineNumber, measureNumber, elementName };
+  return <InlineNotice message={t(`refusals.${error.code}`, values)} />;
+}
