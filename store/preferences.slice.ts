@@ -9,6 +9,8 @@ export interface Preferences {
   appearance: "light" | "dark" | "system";
   /** The frequency of A4, for detection and playback. */
   referenceHz: number;
+  /** A name and not an id, because Android gives a device a new id each time it is plugged in. */
+  midiDeviceName?: string;
 }
 
 const initialState: Preferences = {

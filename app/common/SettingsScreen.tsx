@@ -8,6 +8,8 @@ import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import FailedItems from "@/components/settings/FailedItems";
 import GeneralSettings from "@/components/settings/GeneralSettings";
+import MicrophoneSettings from "@/components/settings/MicrophoneSettings";
+import MidiSettings from "@/components/settings/MidiSettings";
 import ProfileCard from "@/components/settings/ProfileCard";
 import SignOutButton from "@/components/settings/SignOutButton";
 import type { SchoolScreenProps } from "@/types/navigation";
@@ -20,6 +22,8 @@ export default function SettingsScreen({ navigation }: SchoolScreenProps<"Settin
       <ScrollContent>
         <ProfileCard />
         <FailedItems />
+        <MidiSettings />
+        <MicrophoneSettings />
         <GeneralSettings />
         <SignOutButton />
         <AppText variant="caption" color="textMuted" isCentered>

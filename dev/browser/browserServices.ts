@@ -3,6 +3,8 @@ import type { DeviceServices } from "@/services/device/types";
 
 import { browserConnectivity } from "./connectivity";
 import { browserDocumentPicker, browserFileSharing, browserPrinter } from "./documents";
+import { browserMicrophone } from "./microphone";
+import { createBrowserMidiInput } from "./midiInput";
 
 /** The phone's services, with a stand-in for each one that has no browser form. */
 export function createBrowserServices(): DeviceServices {
@@ -14,6 +16,8 @@ export function createBrowserServices(): DeviceServices {
     fileSharing: browserFileSharing,
     haptics: { playEffect: () => undefined },
     printer: browserPrinter,
+    microphone: browserMicrophone,
+    midiInput: createBrowserMidiInput(),
     secureStorage: phoneServices.keyValueStorage,
   };
 }

@@ -30,6 +30,7 @@ export const common = {
     readFailedHint: "Nothing was changed. Try again, or restart the phone.",
   },
   notices: {
+    midiFailed: "The MIDI keyboard could not be opened. Plug it in again.",
     playbackFailed: "The sound could not be played. Try again.",
     writeFailed: "Could not save on this phone. Free some storage space.",
     itemRefused: "Not sent.",

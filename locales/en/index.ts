@@ -3,6 +3,7 @@ export { common } from "./common";
 export { errors } from "./errors";
 export { exercises } from "./exercises";
 export { harmony } from "./harmony";
+export { input } from "./input";
 export { notation } from "./notation";
 export { outbox } from "./outbox";
 export { scoreFiles } from "./scoreFiles";

@@ -33,6 +33,7 @@ export const common: Translation<typeof en.common> = {
     readFailedHint: "Rien n’a été modifié. Réessayez ou redémarrez le téléphone.",
   },
   notices: {
+    midiFailed: "Impossible d’ouvrir le clavier MIDI. Rebranchez-le.",
     playbackFailed: "Impossible de jouer le son. Réessayez.",
     writeFailed: "Enregistrement impossible sur ce téléphone. Libérez de l’espace.",
     itemRefused: "Envoi refusé.",

@@ -6,6 +6,7 @@ import {
   selectionAsync,
 } from "expo-haptics";
 
+import type { Microphone } from "./audio/types";
 import type { HapticEffect, Haptics } from "./types";
 
 const EFFECTS: Record<HapticEffect, () => Promise<void>> = {
@@ -15,4 +16,13 @@ const EFFECTS: Record<HapticEffect, () => Promise<void>> = {
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-export const haptics: Haptics = { playEffect: (effect) => void EFFECTS[effect]() };
+export function createHaptics(microphone: Microphone): Haptics {
+  return {
+    playEffect(effect) {
+      // The microphone would hear the vibration.
+      if (!microphone.isCapturing()) {
+        void EFFECTS[effect]();
+      }
+    },
+  };
+}

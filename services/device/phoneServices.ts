@@ -2,28 +2,33 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getRandomValues } from "expo-crypto";
 import { v4 } from "uuid";
 
+import { PhoneMicrophone } from "./audio/phoneMicrophone";
 import { PianoSynth } from "./audio/pianoSynth";
 import { createConnectivity } from "./connectivity";
 import { createDocumentPicker } from "./documents/documentPicker";
 import { fileSharing } from "./documents/fileSharing";
 import { printer } from "./documents/printer";
-import { haptics } from "./haptics";
+import { createHaptics } from "./haptics";
 import { lifecycle } from "./lifecycle";
+import { createPhoneMidiInput } from "./midi/phoneMidiInput";
 import { secureStorage } from "./secureStorage";
 import type { DeviceServices } from "./types";
 
 const UUID_BYTE_COUNT = 16;
 
 export function createPhoneServices(): DeviceServices {
+  const microphone = new PhoneMicrophone();
   return {
     connectivity: createConnectivity(),
     createId: () => v4({ random: getRandomValues(new Uint8Array(UUID_BYTE_COUNT)) }),
     documentPicker: createDocumentPicker(),
     fileSharing,
-    haptics,
+    haptics: createHaptics(microphone),
     keyValueStorage: AsyncStorage,
     lifecycle,
     printer,
+    microphone,
+    midiInput: createPhoneMidiInput(),
     secureStorage,
     synth: new PianoSynth(),
   };

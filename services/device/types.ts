@@ -1,5 +1,6 @@
-import type { Synth } from "./audio/types";
+import type { Microphone, Synth } from "./audio/types";
 import type { DocumentPicker, FileSharing, Printer } from "./documents/types";
+import type { MidiInput } from "./midi/types";
 
 export type Unsubscribe = () => void;
 
@@ -37,6 +38,8 @@ export interface DeviceServices {
   readonly keyValueStorage: KeyValueStorage;
   readonly lifecycle: AppLifecycle;
   readonly printer: Printer;
+  readonly microphone: Microphone;
+  readonly midiInput: MidiInput;
   readonly secureStorage: SecureStorage;
   readonly synth: Synth;
 }

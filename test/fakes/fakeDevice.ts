@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { FakeMidiInput } from "@/dev/midi/fakeMidiInput";
+
 import { FakeDocumentPicker, FakeFileSharing, FakePrinter } from "./fakeDocuments";
+import { FakeMicrophone } from "./fakeMicrophone";
 import { FakeSynth } from "./fakeSynth";
 
 export class FakeStorage {
@@ -49,6 +52,8 @@ export function createFakeDevice() {
     keyValueStorage: new FakeStorage(),
     lifecycle: new FakeSignal(true),
     printer: new FakePrinter(),
+    microphone: new FakeMicrophone(),
+    midiInput: new FakeMidiInput(),
     secureStorage: new FakeStorage(),
     synth: new FakeSynth(),
   };
