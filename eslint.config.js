@@ -69,7 +69,10 @@ module.exports = defineConfig([
   {
     files: ["music/**"],
     rules: {
-      "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "@expo/*", "*redux*"] }],
+      "no-restricted-imports": [
+        "error",
+        { patterns: ["react*", "expo", "expo-*", "@expo/*", "*redux*"] },
+      ],
     },
   },
 ]);

@@ -21,8 +21,9 @@ export const scoreFiles = {
     tooManyMeasures:
       "This score has more than {{maxMeasureCount, number}} measures. Export one movement at a time.",
     tooManyStaves: "This score has more than {{maxStaffCount}} staves. Export fewer parts.",
-    tooManyVoices: "Measure {{measureNumber}} has too many voices on one staff.",
+    tooManyVoices: "Measure {{measureNumber}} has more than four voices on one staff.",
     measureTooLong: "Measure {{measureNumber}} is too long. Split it with barlines.",
+    textTooLong: "Measure {{measureNumber}} has a text that is too long. Shorten it.",
     microtone: "Measure {{measureNumber}} has a microtone, which Tierce cannot write.",
     invalidValue: "Measure {{measureNumber}} is damaged: “{{elementName}}” is missing or invalid.",
   },

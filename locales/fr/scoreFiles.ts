@@ -24,8 +24,9 @@ export const scoreFiles: Translation<typeof en.scoreFiles> = {
     tooManyMeasures:
       "Cette partition dépasse {{maxMeasureCount, number}} mesures. Exportez un mouvement à la fois.",
     tooManyStaves: "Cette partition dépasse {{maxStaffCount}} portées. Exportez moins de parties.",
-    tooManyVoices: "La mesure {{measureNumber}} compte trop de voix sur une même portée.",
+    tooManyVoices: "La mesure {{measureNumber}} compte plus de quatre voix sur une même portée.",
     measureTooLong: "La mesure {{measureNumber}} est trop longue. Ajoutez-y des barres de mesure.",
+    textTooLong: "La mesure {{measureNumber}} contient un texte trop long. Raccourcissez-le.",
     microtone:
       "La mesure {{measureNumber}} contient un micro-intervalle, que Tierce ne peut pas noter.",
     invalidValue:

@@ -15,6 +15,8 @@ export interface Point {
 /** An outline whose origin is at `x`, `y`. The bounds are absolute. */
 export interface Shape extends Bounds, Point {
   readonly outline: string;
+  /** Boxes that follow a long curve more closely than its bounds do. */
+  readonly segments?: readonly Bounds[];
 }
 
 export function placeGlyph(glyph: Glyph, x: number, y: number): Shape {

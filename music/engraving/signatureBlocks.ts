@@ -9,6 +9,8 @@ import { isSameTimeSignature } from "../score/timeSignature";
 import { getKeyFifths } from "../theory/key";
 
 const SIGNATURE_GAP = 0.65;
+/** Room after the signatures for a tie or slur from the previous system. */
+const INCOMING_TIE_GAP = 0.5;
 
 export interface SignatureBlock {
   readonly width: number;
@@ -24,11 +26,12 @@ export interface SignatureChange {
 const EMPTY_BLOCK: SignatureBlock = { width: 0, shapesByStaff: [] };
 
 export function layoutSystemStart(measure: Measure, previous: Measure | undefined): SignatureBlock {
-  return alignSignatures([
+  const { width, shapesByStaff } = alignSignatures([
     measure.staves.map((staff) => [drawClef(staff.clef)]),
     measure.staves.map((staff) => drawKeySignature(getKeyFifths(staff.key), staff.clef)),
     drawTimeChange(measure, previous),
   ]);
+  return { width: previous ? width + INCOMING_TIE_GAP : width, shapesByStaff };
 }
 
 /** At the end of a system the result is the cautionary signature for the next one. */

@@ -1,6 +1,7 @@
 // Chooses the measures of one system.
 import { getItem } from "../arrays";
 import { type BarlineStyle, getBarlineWidth } from "./barlines";
+import { isSameEnding } from "../score/endings";
 import type { Part, Score } from "../score/model";
 import { getFullMeasureTicks } from "../score/timeSignature";
 import { layoutMeasure } from "./measure/layoutMeasure";
@@ -18,6 +19,8 @@ const CONNECTOR_WIDTH = 1.5;
 export interface PlannedMeasure {
   readonly layout: MeasureLayout;
   readonly barline: BarlineStyle;
+  /** A volta bracket starts here. */
+  readonly startsEnding: boolean;
   /** The signatures that change in the next measure. */
   readonly change: SignatureChange;
 }
@@ -86,6 +89,7 @@ function planMeasure({ measures }: Score, index: number): PlannedMeasure {
   return {
     layout: layoutMeasure(measure, measures[index - 1]),
     barline: measure.endBarline ?? (next ? "single" : "final"),
+    startsEnding: Boolean(measure.endingNumbers) && !isSameEnding(measures[index - 1], measure),
     change: layoutSignatureChange(measure, next),
   };
 }

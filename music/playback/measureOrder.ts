@@ -2,6 +2,17 @@ import { getItem } from "../arrays";
 import type { Ticks } from "../score/duration";
 import type { Measure } from "../score/model";
 
+/** Bounds the performance of a section that has an absurd number of endings. */
+const MAX_PASS_COUNT = 9;
+
+interface RepeatSection {
+  /** The measures that every pass plays. */
+  readonly commonIndices: number[];
+  /** The measures of the current volta bracket. */
+  readonly endingIndices: number[];
+  readonly passCount: number;
+}
+
 export interface PlayedMeasure {
   readonly measure: Measure;
   readonly measureIndex: number;
@@ -25,27 +36,30 @@ export function listPlayedMeasures(measures: readonly Measure[]): PlayedMeasure[
 
 function listPlayedIndices(measures: readonly Measure[]): number[] {
   const playedIndices: number[] = [];
-  // The measures that every pass of the current section plays, and those of its current ending.
-  let commonIndices: number[] = [];
-  let endingIndices: number[] = [];
+  let section = createSection();
 
   measures.forEach(({ startsRepeat, endBarline, endingNumbers }, index) => {
     const followsLastEnding = !endingNumbers && measures[index - 1]?.endingNumbers;
-    if (startsRepeat || followsLastEnding) {
-      commonIndices = [];
-      endingIndices = [];
+    if (startsRepeat || followsLastEnding || section.passCount >= MAX_PASS_COUNT) {
+      section = createSection();
     }
+    const { commonIndices, endingIndices } = section;
     playedIndices.push(index);
     (endingNumbers ? endingIndices : commonIndices).push(index);
     if (endBarline !== "repeat") {
       return;
     }
+    const repeatCount = endingNumbers?.length ?? 1;
     playedIndices.push(...commonIndices);
-    for (let passCount = 1; passCount < (endingNumbers?.length ?? 1); passCount++) {
+    for (let repeatIndex = 1; repeatIndex < repeatCount; repeatIndex++) {
       playedIndices.push(...endingIndices, ...commonIndices);
     }
-    commonIndices = endingNumbers ? commonIndices : [];
-    endingIndices = [];
+    const passCount = section.passCount + repeatCount;
+    section = endingNumbers ? { commonIndices, endingIndices: [], passCount } : createSection();
   });
   return playedIndices;
+}
+
+function createSection(): RepeatSection {
+  return { commonIndices: [], endingIndices: [], passCount: 1 };
 }

@@ -1,6 +1,9 @@
 import type { Measure } from "./model";
 
-/** Returns whether two measures carry the same volta numbers, or both none. */
-export function isSameEnding(first: Measure, second: Measure | undefined): boolean {
-  return first.endingNumbers?.join() === second?.endingNumbers?.join();
+/** Returns whether one volta bracket spans two consecutive measures. A repeat sign ends it. */
+export function isSameEnding(measure: Measure | undefined, next: Measure | undefined): boolean {
+  if (!measure?.endingNumbers || measure.endBarline === "repeat") {
+    return false;
+  }
+  return measure.endingNumbers.join() === next?.endingNumbers?.join();
 }

@@ -41,6 +41,8 @@ export interface StaffMeasure {
   readonly key: Key;
   /** Each voice is empty, or fills the measure exactly. */
   readonly voices: readonly (readonly ScoreEvent[])[];
+  /** Among several voices, stems point up at even indices. These voices take the other direction. */
+  readonly reversedVoiceIndices?: readonly number[];
 }
 
 export type AnnotationKind =

@@ -14,15 +14,17 @@ import {
 const CHORD_FONT_SIZE = 1.8;
 const TEXT_FONT_SIZE = 1.6;
 const TEXT_LINE_HEIGHT = 1.9;
-const MAX_TEXT_WIDTH = 26;
+const MAX_TEXT_WIDTH = 30;
 /** Left-aligned text starts at the left edge of its notehead. */
 const TEXT_X = -GLYPHS.noteheadBlack.advance / 2;
 const METRONOME_NOTE = { scale: 0.6, y: -0.3, gap: 0.6 };
+/** The italic f overhangs the letter after it. */
+const FORTE_KERNING = 0.42;
 
 const DYNAMIC_GLYPHS: Partial<Record<string, Glyph>> = {
   p: GLYPHS.dynamicPiano,
   m: GLYPHS.dynamicMezzo,
-  f: GLYPHS.dynamicForte,
+  f: { ...GLYPHS.dynamicForte, advance: GLYPHS.dynamicForte.advance - FORTE_KERNING },
   r: GLYPHS.dynamicRinforzando,
   s: GLYPHS.dynamicSforzando,
   z: GLYPHS.dynamicZ,

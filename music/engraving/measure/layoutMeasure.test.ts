@@ -105,3 +105,14 @@ it("never lets an accidental or a dot touch another symbol of two voices", () =>
     { numRuns: 500 },
   );
 });
+
+it.each([
+  ["eighths by half measure in 4/4", "4/4", "C4/8 D4/8 E4/8 F4/8 G4 A4/8 B4/8", [4, 2]],
+  ["triplets by quarter in 2/2", "2/2", "C4/8t D4/8t E4/8t C4/8t D4/8t E4/8t r/2", [3, 3]],
+])("beams %s", (_, metre, voice, expectedNoteCounts) => {
+  const [measure] = createScore([[voice]], { metre }).measures;
+
+  const { beamRanges } = layoutMeasure(measure, undefined).staves[0].voices[0];
+
+  expect(beamRanges.map(({ start, end }) => end - start)).toEqual(expectedNoteCounts);
+});

@@ -5,7 +5,7 @@ import type { Measure, ScoreEvent, StaffMeasure } from "../../score/model";
 import { getFullMeasureTicks } from "../../score/timeSignature";
 import { isSamePitch } from "../../theory/pitch";
 import { type Glyph, GLYPHS } from "../glyphs";
-import { DOWN, MIDDLE_LINE_Y, UP } from "../metrics";
+import { DOWN, MIDDLE_LINE_Y, reverseDirection, UP } from "../metrics";
 import { getPitchY } from "../staffPosition";
 import { findBeamRanges } from "./beamGroups";
 import { displaceSeconds } from "./noteheads";
@@ -50,6 +50,8 @@ function createEventLayouts(
 ): EventLayout[] {
   const events = staff.voices[voiceIndex] ?? [];
   const isPolyphonic = staff.voices.filter((voice) => voice.length > 0).length > 1;
+  const defaultDirection = voiceIndex % 2 === 0 ? UP : DOWN;
+  const isReversed = staff.reversedVoiceIndices?.includes(voiceIndex);
   const isPickup = measure.ticks < getFullMeasureTicks(measure.timeSignature);
   let previousEvent: ScoreEvent | undefined = previousStaff?.voices[voiceIndex]?.at(-1);
   let nextOffset = 0;
@@ -80,7 +82,7 @@ function createEventLayouts(
       isPolyphonic,
       isMeasureRest,
       isSlurEnd,
-      direction: voiceIndex % 2 === 0 ? UP : DOWN,
+      direction: isReversed ? reverseDirection(defaultDirection) : defaultDirection,
       isBeamed: false,
       x: 0,
       topY: noteheads.at(-1)?.y ?? getRestY(value),

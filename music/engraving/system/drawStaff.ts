@@ -2,6 +2,7 @@
 import { getItem } from "../../arrays";
 import { listPartStaves } from "../../score/parts";
 import { findTupletRanges } from "../../score/tuplets";
+import type { Bounds } from "../glyphs";
 import { createLabel } from "../labels/label";
 import { hasStem } from "../measure/noteheads";
 import type { VoiceLayout } from "../measure/types";
@@ -11,6 +12,7 @@ import type { SignatureBlock } from "../signatureBlocks";
 import type { SystemPlan } from "../systemPlan";
 import { drawArticulations } from "./articulations";
 import { drawBeamGroup } from "./beams";
+import { placeEndings } from "./endings";
 import { getOffsetX, type PlacedMeasure } from "./justification";
 import { placeAnnotations, type PlacedLabel, placeOnBaseline } from "./labelPlacement";
 import { drawLedgerLines, type PlacedEvent, placeEvent } from "./placedEvent";
@@ -21,6 +23,8 @@ import { drawTies } from "./ties";
 import { drawTuplet } from "./tuplets";
 
 const CAPTION_FONT_SIZE = 1.3;
+/** Keeps a part name clear of the line that joins the staves. */
+const CAPTION_INSET = 0.6;
 
 export interface DrawnVoice {
   readonly events: PlacedEvent[];
@@ -44,10 +48,10 @@ export function drawStaff(
   const voices = drawVoices(measures, staffIndex);
   const symbols = drawSignatures(plan, measures, staffIndex);
   const skyline = new Skyline(systemWidth);
-  const addToSkyline = (shape: Shape): void => skyline.addBounds(shape);
+  const addToSkyline = (bounds: Bounds): void => skyline.addBounds(bounds);
   symbols.forEach(addToSkyline);
   voices.forEach(({ events, shapes }) => {
-    shapes.forEach(addToSkyline);
+    shapes.flatMap((shape) => shape.segments ?? shape).forEach(addToSkyline);
     events.forEach((placed) => {
       placed.shapes.forEach(addToSkyline);
       symbols.push(...drawLedgerLines(placed));
@@ -56,6 +60,7 @@ export function drawStaff(
   const labels = [
     ...placeCaption(plan, staffIndex, skyline),
     ...placeAnnotations(measures, staffIndex, skyline, systemWidth),
+    ...(staffIndex === 0 ? placeEndings(measures, skyline) : []),
   ];
   return { voices, symbols, labels, skyline };
 }
@@ -112,7 +117,7 @@ function placeCaption(plan: SystemPlan, staffIndex: number, skyline: Skyline): P
     return [];
   }
   const label = createLabel([], [{ text, fontSize: CAPTION_FONT_SIZE, x: 0, y: 0 }]);
-  return placeOnBaseline([{ label, x: plan.staffLeft }], UP, skyline);
+  return placeOnBaseline([{ label, x: plan.staffLeft + CAPTION_INSET }], UP, skyline);
 }
 
 /** Part names stand above their staves in the first system, because a phone has no side margin. */

@@ -20,7 +20,7 @@ export function placeMeasures(plan: SystemPlan): PlacedMeasure[] {
   const stretch = computeStretch(plan);
   let x = plan.staffLeft + plan.start.width;
   return plan.measures.map((planned, index) => {
-    const { layout, barline, change } = planned;
+    const { layout, barline, startsEnding, change } = planned;
     const left = x;
     x += layout.leadingWidth;
     const columns = layout.columns.map((column) => {
@@ -37,6 +37,7 @@ export function placeMeasures(plan: SystemPlan): PlacedMeasure[] {
     return {
       layout,
       barline,
+      startsEnding,
       change,
       measureIndex,
       ticks,

@@ -27,7 +27,7 @@ export interface PlacedLabel extends Point {
   readonly source?: { readonly measureIndex: number; readonly annotation: Annotation };
 }
 
-type UnplacedLabel = Omit<PlacedLabel, "y">;
+export type UnplacedLabel = Omit<PlacedLabel, "y">;
 
 export function placeAnnotations(
   measures: readonly PlacedMeasure[],

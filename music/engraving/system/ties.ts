@@ -1,6 +1,7 @@
 import { isSamePitch } from "../../theory/pitch";
+import { GLYPHS } from "../glyphs";
 import type { Notehead } from "../measure/types";
-import { type Direction, DOWN, reverseDirection, UP } from "../metrics";
+import { type Direction, DOWN, reverseDirection, STEP_HEIGHT, UP } from "../metrics";
 import { createCurve, type Shape } from "../shapes";
 import type { PlacedEvent } from "./placedEvent";
 
@@ -27,11 +28,20 @@ export function drawTies(events: readonly PlacedEvent[]): Shape[] {
           next && target
             ? next.x + target.x
             : Math.min(next?.x ?? Infinity, placed.measure.barlineLeft);
-        ties.push(drawTie(placed, notehead, left + placed.layout.glyph.advance, right));
+        ties.push(drawTie(placed, notehead, getStartX(placed, notehead), right));
       }
     });
   });
   return ties;
+}
+
+/** A tie starts after its notehead, or after the dots if they lie on its side. */
+function getStartX(placed: PlacedEvent, notehead: Notehead): number {
+  const dotY = notehead.y + getTieSide(placed, notehead) * STEP_HEIGHT;
+  const dotRights = placed.shapes
+    .filter(({ outline, y }) => y === dotY && outline === GLYPHS.augmentationDot.outline)
+    .map(({ right }) => right);
+  return Math.max(placed.x + notehead.x + placed.layout.glyph.advance, ...dotRights);
 }
 
 function drawTie(placed: PlacedEvent, notehead: Notehead, left: number, right: number): Shape {

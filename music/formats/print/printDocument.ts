@@ -10,6 +10,8 @@ import { escapeMarkup } from "../markup";
 const SYSTEM_WIDTH = 103;
 /** Many staves need a smaller staff, and so more spaces to a line, for a system to fit a page. */
 const SYSTEM_WIDTH_PER_STAFF = 10;
+/** Lines break at this share of the width, which spaces notes more widely than on a phone. */
+const FILL_RATIO = 0.92;
 
 // An inline SVG is never split. The height limits scale an outsize system down to one page, and
 // keep the first one on the page of the title.
@@ -37,7 +39,9 @@ export function createPrintDocument(
 ): string {
   const staffCount = getItem(score.measures, 0).staves.length;
   const width = Math.max(SYSTEM_WIDTH, staffCount * SYSTEM_WIDTH_PER_STAFF);
-  const systems = layoutScore(score, width).systems.map(engraveSystem);
+  const systems = layoutScore(score, width * FILL_RATIO).systems.map((plan) =>
+    engraveSystem({ ...plan, targetWidth: width }),
+  );
   const title = escapeMarkup(score.title);
   return [
     "<!DOCTYPE html>",

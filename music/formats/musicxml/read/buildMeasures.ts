@@ -1,7 +1,8 @@
 // Joins the parts of a file into the measures of a score.
 import { readBarlines } from "./barlines";
 import { buildVoice } from "./buildVoice";
-import { checkMeasureTicks } from "./measureCursor";
+import { checkMeasureTicks } from "./measureLimits";
+import { findReversedVoices } from "./stems";
 import type { DraftMeasure, ImportContext, PartState } from "./types";
 import { assignVoices, rankVoices } from "./voiceAssignment";
 import { getItem } from "../../../arrays";
@@ -85,7 +86,11 @@ function buildStaves({ measures, state }: DraftPart, ticks: readonly Ticks[]): S
       while (voices.length < (statedVoiceCount ?? 0)) {
         voices.push([]);
       }
-      return buildStaffMeasure(measure, staffIndex, measureTicks, voices);
+      const staff = buildStaffMeasure(measure, staffIndex, measureTicks, voices);
+      const reversedVoiceIndices = state.isNative
+        ? measure.reversedVoiceIndices[staffIndex]
+        : findReversedVoices(getItem(assignments, index));
+      return reversedVoiceIndices?.length ? { ...staff, reversedVoiceIndices } : staff;
     });
   });
 }

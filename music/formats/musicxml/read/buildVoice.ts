@@ -25,8 +25,8 @@ export function buildVoice(
     run = [];
     runDrafts = [];
   };
-  const fillGap = (ticks: Ticks): void => {
-    for (const duration of ticks > 0 ? splitGap(ticks) : []) {
+  const fillGap = (startOffset: Ticks, endOffset: Ticks): void => {
+    for (const duration of startOffset < endOffset ? splitGap(startOffset, endOffset) : []) {
       run.push({ duration, notes: [], isHidden: true });
       runDrafts.push(undefined);
     }
@@ -40,12 +40,12 @@ export function buildVoice(
     const startIndex = run.length;
     let offset = 0;
     drafts.forEach((draft) => {
-      fillGap(draft.offset - offset);
+      fillGap(offset, draft.offset);
       run.push(buildEvent(draft));
       runDrafts.push(draft);
       offset = draft.offset + draft.duration.ticks;
     });
-    fillGap(getItem(measureTicks, measureIndex) - offset);
+    fillGap(offset, getItem(measureTicks, measureIndex));
     return run.slice(startIndex);
   });
   finishRun();

@@ -8,6 +8,7 @@ import {
   NOTE_VALUES,
   type NoteValue,
   type Ticks,
+  TICKS_PER_QUARTER,
   type Tuplet,
 } from "../../../score/duration";
 import { createMeasureRest } from "../../../score/events";
@@ -16,6 +17,7 @@ import { ImportError } from "../importError";
 const MAX_TUPLET_COUNT = 999;
 const MAX_DOT_COUNT = 4;
 const TRIPLET = { actual: 3, normal: 2 };
+const TRIPLET_EIGHTH = createDuration("eighth", 0, { ...TRIPLET, unit: "eighth" });
 
 /** The children of a `<note>` that decide its duration. */
 export interface DurationElements {
@@ -56,15 +58,33 @@ export function readDuration(
     : (findPlainDuration(statedTicks) ?? { ...written, ticks: statedTicks });
 }
 
-/** Returns durations that add up to `ticks`, for a gap in a voice. */
-export function splitGap(ticks: Ticks): Duration[] {
+/** Returns the durations that fill a gap in a voice. A gap inside a tuplet completes its beat. */
+export function splitGap(startOffset: Ticks, endOffset: Ticks): Duration[] {
+  const firstBeat = Math.ceil(startOffset / TICKS_PER_QUARTER) * TICKS_PER_QUARTER;
+  const lastBeat = Math.floor(endOffset / TICKS_PER_QUARTER) * TICKS_PER_QUARTER;
+  const isPlain = isSumOfPlainValues(startOffset) && isSumOfPlainValues(endOffset);
+  return isPlain || firstBeat > lastBeat
+    ? splitTicks(endOffset - startOffset)
+    : [firstBeat - startOffset, lastBeat - firstBeat, endOffset - lastBeat].flatMap(splitTicks);
+}
+
+function isSumOfPlainValues(ticks: Ticks): boolean {
+  return ticks % getValueTicks("1024th") === 0;
+}
+
+function splitTicks(ticks: Ticks): Duration[] {
+  if (ticks === 0) {
+    return [];
+  }
+  if (ticks === 2 * TRIPLET_EIGHTH.ticks) {
+    return [TRIPLET_EIGHTH, TRIPLET_EIGHTH];
+  }
   const duration = inferDuration(ticks);
-  const isSumOfPlainValues = ticks % getValueTicks("1024th") === 0;
-  if (findPlainDuration(ticks) || !isSumOfPlainValues) {
+  if (findPlainDuration(ticks) || !isSumOfPlainValues(ticks)) {
     return [duration];
   }
   const first = createDuration(duration.value);
-  return [first, ...splitGap(ticks - first.ticks)];
+  return [first, ...splitTicks(ticks - first.ticks)];
 }
 
 function inferDuration(ticks: Ticks): Duration {

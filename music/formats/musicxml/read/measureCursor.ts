@@ -1,14 +1,5 @@
-import { type Ticks, TICKS_PER_QUARTER } from "../../../score/duration";
-import { ImportError } from "../importError";
-
-/** Keeps the length of the longest allowed score a safe integer. */
-const MAX_MEASURE_TICKS = 240 * TICKS_PER_QUARTER;
-
-export function checkMeasureTicks(ticks: Ticks): void {
-  if (ticks > MAX_MEASURE_TICKS) {
-    throw new ImportError("measureTooLong");
-  }
-}
+import { checkMeasureTicks } from "./measureLimits";
+import type { Ticks } from "../../../score/duration";
 
 /**
  * The current time in a measure. A file whose divisions cannot express a tuplet states rounded

@@ -2,20 +2,17 @@ import { readAttributes } from "./attributes";
 import { type AnnotationContent, readDirection, readSound } from "./directions";
 import { readTicks } from "./durations";
 import { readFigures, readHarmony } from "./harmony";
-import { checkMeasureTicks, MeasureCursor } from "./measureCursor";
+import { MeasureCursor } from "./measureCursor";
+import { checkMeasureContent } from "./measureLimits";
 import { readNotation } from "./notations";
 import { type ParsedNote, readNote, readStaffIndex } from "./notes";
 import type { DraftEvent, DraftMeasure, PartState } from "./types";
-import { MAX_VOICE_COUNT } from "./voiceAssignment";
 import { findChild, getChildText, parseInteger, type XmlElement } from "./xmlTree";
 import { getLastItem } from "../../../arrays";
 import type { Ticks } from "../../../score/duration";
 import type { AnnotationKind } from "../../../score/model";
-import { INSTRUCTIONS } from "../extensions";
-import { ImportError } from "../importError";
+import { INSTRUCTIONS, VOICES_PER_STAFF } from "../extensions";
 
-/** Bounds the layout passes whose cost is quadratic in the content of a measure. */
-const MAX_ELEMENT_COUNT = 2000;
 const ANNOTATION_KINDS: readonly AnnotationKind[] = [
   "romanNumeral",
   "figuredBass",
@@ -46,20 +43,15 @@ export class MeasureReader {
       keys: state.keys,
       timeSignature: state.timeSignature,
       voiceCounts: [],
+      reversedVoiceIndices: [],
       ticks: 0,
     };
   }
 
   readMeasure({ children }: XmlElement): DraftMeasure {
-    if (children.length > MAX_ELEMENT_COUNT * this.state.staffCount) {
-      throw new ImportError("measureTooLong");
-    }
     children.forEach((child) => this.readElement(child));
-    const { annotations, clefChanges, ticks } = this.measure;
-    if (annotations.length > MAX_ELEMENT_COUNT) {
-      throw new ImportError("measureTooLong");
-    }
-    checkMeasureTicks(ticks);
+    checkMeasureContent(this.measure);
+    const { clefChanges } = this.measure;
     clefChanges.forEach((changes) => changes.sort((first, second) => first.offset - second.offset));
     this.state.clefs = clefChanges.map((changes) => getLastItem(changes).clef);
     return this.measure;
@@ -93,7 +85,12 @@ export class MeasureReader {
       case INSTRUCTIONS.voiceCounts:
         measure.voiceCounts = element.text
           .split(" ")
-          .map((count) => parseInteger(count, 0, MAX_VOICE_COUNT) ?? 0);
+          .map((count) => parseInteger(count, 0, VOICES_PER_STAFF) ?? 0);
+        return;
+      case INSTRUCTIONS.reversedVoices:
+        measure.reversedVoiceIndices = element.text
+          .split(";")
+          .map((list) => list.match(/\d/g)?.map(Number) ?? []);
     }
   }
 
@@ -135,6 +132,7 @@ export class MeasureReader {
       voiceNumber: note.voiceNumber ?? chord?.voiceNumber ?? 1,
       duration: note.duration,
       isHidden: note.isHidden,
+      stem: note.stem,
       notes: [],
       articulations: undefined,
       slurEnd: undefined,
@@ -163,12 +161,19 @@ export class MeasureReader {
   }
 
   private addAtCursor(element: XmlElement, contents: readonly AnnotationContent[]): void {
-    const divisions = Number(getChildText(element, "offset")) || 0;
+    const offsetElement = findChild(element, "offset");
+    // By default the offset of a direction only nudges its position on the page.
+    const isTimed = element.name !== "direction" || offsetElement?.attributes.sound === "yes";
+    const divisions = isTimed ? Number(offsetElement?.text) || 0 : 0;
     const offset = this.cursor.offset + Math.round(divisions * this.state.ticksPerDivision);
     const staffIndex = readStaffIndex(findChild(element, "staff"), this.state);
-    contents.forEach((content) =>
-      this.addAnnotation(element, content, Math.max(0, offset), staffIndex),
-    );
+    const isBetweenStaves =
+      !this.state.isNative && staffIndex > 0 && element.attributes.placement === "above";
+    contents.forEach((content) => {
+      // Dynamics are engraved below their staff.
+      const index = content.kind === "dynamic" && isBetweenStaves ? staffIndex - 1 : staffIndex;
+      this.addAnnotation(element, content, Math.max(0, offset), index);
+    });
   }
 
   private addAnnotation(

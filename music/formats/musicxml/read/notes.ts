@@ -1,6 +1,6 @@
 // Reads the content of one `<note>`.
 import { type DurationElements, readDuration, readTicks } from "./durations";
-import type { PartState } from "./types";
+import type { DraftEvent, PartState } from "./types";
 import { parseInteger, readInteger, readNumber, type XmlElement } from "./xmlTree";
 import type { Duration, Ticks } from "../../../score/duration";
 import { type Pitch, type Step, STEPS } from "../../../theory/pitch";
@@ -21,6 +21,7 @@ export interface ParsedNote {
   readonly statedTicks: Ticks;
   readonly staffIndex: number;
   readonly voiceNumber: number | undefined;
+  readonly stem: DraftEvent["stem"];
   readonly isChordMember: boolean;
   readonly isHidden: boolean;
   readonly isTied: boolean;
@@ -31,14 +32,14 @@ export interface ParsedNote {
 /** Returns undefined for a note that takes no time. */
 export function readNote(element: XmlElement, state: PartState): ParsedNote | undefined {
   const elements: NoteElements = {};
-  let notations: XmlElement[] = [];
+  const notations: XmlElement[] = [];
   let dotCount = 0;
   let isTied = false;
   element.children.forEach((child) => {
     if (child.name === "dot") {
       dotCount++;
     } else if (child.name === "notations") {
-      notations = notations.concat(child.children);
+      child.children.forEach((notation) => notations.push(notation));
     } else if (child.name === "tie") {
       isTied ||= child.attributes.type === "start";
     } else {
@@ -57,12 +58,14 @@ export function readNote(element: XmlElement, state: PartState): ParsedNote | un
     throw new ImportError("invalidValue", { elementName: "pitch" });
   }
   recordOmissions(elements, state);
+  const stem = elements.stem?.text;
   return {
     pitch: elements.pitch && readPitch(elements.pitch),
     duration: readDuration(elements, dotCount, statedTicks, state.ticksPerDivision),
     statedTicks,
     staffIndex: readStaffIndex(elements.staff, state),
     voiceNumber: parseInteger(elements.voice?.text, 0, MAX_VOICE_NUMBER),
+    stem: stem === "up" || stem === "down" ? stem : undefined,
     isChordMember: elements.chord !== undefined,
     isHidden: !elements.pitch && element.attributes["print-object"] === "no",
     isTied: isTied || notations.some(isTieStart),

@@ -21,6 +21,7 @@ export interface DraftEvent {
   readonly voiceNumber: number;
   readonly duration: Duration;
   readonly isHidden: boolean;
+  readonly stem: "up" | "down" | undefined;
   notes: Note[];
   articulations: Articulation[] | undefined;
   /** Set if a slur starts here; "open" until its last event is read. */
@@ -44,7 +45,9 @@ export interface DraftMeasure {
   readonly barlines: XmlElement[];
   keys: readonly Key[];
   timeSignature: TimeSignature;
+  /** By staff. Only a native file states these two. */
   voiceCounts: readonly number[];
+  reversedVoiceIndices: readonly number[][];
   /** The furthest offset that the content reaches. */
   ticks: Ticks;
 }

@@ -1,11 +1,8 @@
 // Decides which voice of its staff each event joins.
 import type { DraftEvent, DraftMeasure, PartState } from "./types";
 import { getItem, groupBy } from "../../../arrays";
-import { getVoiceIndex, VOICES_PER_STAFF } from "../extensions";
+import { VOICES_PER_STAFF } from "../extensions";
 import { ImportError } from "../importError";
-
-/** The editor writes four voices on a staff; an import may need more to keep every note. */
-export const MAX_VOICE_COUNT = 2 * VOICES_PER_STAFF;
 
 /** The voice index that a voice number has throughout one staff. */
 export type VoiceIndices = ReadonlyMap<number, number>;
@@ -22,8 +19,8 @@ export function rankVoices(measures: readonly DraftMeasure[], state: PartState):
       (_, staffIndex) => voiceEvents.filter((event) => event.staffIndex === staffIndex).length,
     );
     const indices = getItem(indicesByStaff, eventCounts.indexOf(Math.max(...eventCounts)));
-    const index = state.isNative ? getVoiceIndex(voiceNumber, state.staffCount) : indices.size;
-    if (index >= 0 && index < (state.isNative ? MAX_VOICE_COUNT : VOICES_PER_STAFF)) {
+    const index = state.isNative ? (voiceNumber - 1) % VOICES_PER_STAFF : indices.size;
+    if (index >= 0 && index < VOICES_PER_STAFF) {
       indices.set(voiceNumber, index);
     }
   }
@@ -55,7 +52,7 @@ export function assignVoices(events: readonly DraftEvent[], indices: VoiceIndice
     while (!tryInsertEvent(getVoice(index), event)) {
       index++;
     }
-    if (index >= MAX_VOICE_COUNT) {
+    if (index >= VOICES_PER_STAFF) {
       throw new ImportError("tooManyVoices");
     }
   });

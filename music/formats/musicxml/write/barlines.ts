@@ -11,7 +11,7 @@ const BAR_STYLES: Record<NonNullable<Measure["endBarline"]>, string> = {
 };
 
 export function writeLeftBarline({ measure, previous }: MeasureContext): string {
-  const ending = writeEnding(measure, previous, "start");
+  const ending = isSameEnding(previous, measure) ? "" : writeEnding(measure, "start");
   const content = measure.startsRepeat
     ? `<bar-style>heavy-light</bar-style>${ending}<repeat direction="forward"/>`
     : ending;
@@ -20,17 +20,16 @@ export function writeLeftBarline({ measure, previous }: MeasureContext): string 
 
 export function writeRightBarline({ measure, next }: MeasureContext): string {
   const barline = measure.endBarline ?? (next ? undefined : "final");
+  const endingType = barline === "repeat" ? "stop" : "discontinue";
   const content = [
     !next && measure.endBarline === "final" ? `<?${INSTRUCTIONS.explicitBarline}?>` : "",
     barline ? `<bar-style>${BAR_STYLES[barline]}</bar-style>` : "",
-    writeEnding(measure, next, barline === "repeat" ? "stop" : "discontinue"),
+    isSameEnding(measure, next) ? "" : writeEnding(measure, endingType),
     barline === "repeat" ? '<repeat direction="backward"/>' : "",
   ].join("");
   return content && `<barline location="right">${content}</barline>\n`;
 }
 
-function writeEnding(measure: Measure, neighbour: Measure | undefined, type: string): string {
-  return measure.endingNumbers && !isSameEnding(measure, neighbour)
-    ? `<ending number="${measure.endingNumbers.join(", ")}" type="${type}"/>`
-    : "";
+function writeEnding({ endingNumbers }: Measure, type: string): string {
+  return endingNumbers ? `<ending number="${endingNumbers.join(", ")}" type="${type}"/>` : "";
 }

@@ -5,22 +5,33 @@ import { type PartContext, writeCursorMove } from "./context";
 import { writeEvents } from "./notes";
 import { getItem } from "../../../arrays";
 import type { Ticks } from "../../../score/duration";
+import type { StaffMeasure } from "../../../score/model";
 import { INSTRUCTIONS } from "../extensions";
 
 /** Writes the content of one part's `<measure>`. */
 export function writeMeasure(context: PartContext): string {
   const { measure, part } = context;
   const staves = measure.staves.slice(part.start, part.end);
-  const endsWithEmptyVoice = staves.some(({ voices }) => !voices.at(-1)?.length);
-  const voiceCounts = staves.map(({ voices }) => voices.length).join(" ");
   const voices = staves.flatMap((_, index) => writeVoices(part.start + index, context));
   return [
-    endsWithEmptyVoice ? `<?${INSTRUCTIONS.voiceCounts} ${voiceCounts}?>\n` : "",
+    writeVoiceCounts(staves),
+    writeReversedVoices(staves),
     writeLeftBarline(context),
     writeAttributes(context),
     voices.join(writeCursorMove(-measure.ticks, context)),
     writeRightBarline(context),
   ].join("");
+}
+
+function writeVoiceCounts(staves: readonly StaffMeasure[]): string {
+  const endsWithEmptyVoice = staves.some(({ voices }) => !voices.at(-1)?.length);
+  const counts = staves.map(({ voices }) => voices.length);
+  return endsWithEmptyVoice ? `<?${INSTRUCTIONS.voiceCounts} ${counts.join(" ")}?>\n` : "";
+}
+
+function writeReversedVoices(staves: readonly StaffMeasure[]): string {
+  const lists = staves.map(({ reversedVoiceIndices = [] }) => reversedVoiceIndices.join(","));
+  return lists.some(Boolean) ? `<?${INSTRUCTIONS.reversedVoices} ${lists.join(";")}?>\n` : "";
 }
 
 /**

@@ -9,7 +9,7 @@ import type { Articulation, Note, ScoreEvent, VoiceAddress } from "../../../scor
 import { getFullMeasureTicks } from "../../../score/timeSignature";
 import { type EventRange, findTupletRanges } from "../../../score/tuplets";
 import { isSamePitch, type Pitch } from "../../../theory/pitch";
-import { getVoiceNumber } from "../extensions";
+import { VOICES_PER_STAFF } from "../extensions";
 
 const MAX_SLUR_NUMBER = 16;
 const ACCIDENTAL_NAMES = new Map([
@@ -28,7 +28,7 @@ export function writeEvents(address: VoiceAddress, context: PartContext): string
   const { measure, previous, part } = context;
   const events = getItem(getItem(measure.staves, staffIndex).voices, voiceIndex);
   const layout = context.layout?.staves[staffIndex]?.voices[voiceIndex];
-  const voiceNumber = getVoiceNumber(voiceIndex, staffIndex - part.start, part.staffCount);
+  const voiceNumber = (staffIndex - part.start) * VOICES_PER_STAFF + voiceIndex + 1;
   const voice = `<voice>${voiceNumber}</voice>`;
   const staff = writeStaffNumber(staffIndex, context);
   const tupletRanges = findTupletRanges(events);
