@@ -2,10 +2,12 @@ import type { Unsubscribe } from "@/services/device/types";
 
 import { startDeviceListeners } from "./connectivity";
 import { startOutboxProcessor } from "./outbox/processor";
+import { startScoreSync } from "./scores/scoreSync";
 import type { StoreContext } from "./types";
 
 /** Started in this order once an account's store has been read, and stopped when it closes. */
 export const BACKGROUND_TASKS: readonly ((context: StoreContext) => Unsubscribe)[] = [
   startDeviceListeners,
   startOutboxProcessor,
+  startScoreSync,
 ];

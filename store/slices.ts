@@ -4,6 +4,7 @@ import { exerciseDraftsSlice } from "./exerciseDrafts.slice";
 import { noticesSlice } from "./notices.slice";
 import { outboxSlice } from "./outbox/outbox.slice";
 import { preferencesSlice } from "./preferences.slice";
+import { scoresSlice } from "./scores/scores.slice";
 
 /**
  * - "device": user data shared by the phone's accounts.
@@ -20,6 +21,7 @@ export const SLICES = {
   notices: { reducer: noticesSlice.reducer, scope: "memory" },
   outbox: { reducer: outboxSlice.reducer, scope: "account" },
   preferences: { reducer: preferencesSlice.reducer, scope: "device" },
+  scores: { reducer: scoresSlice.reducer, scope: "account" },
 } as const satisfies Record<string, { reducer: unknown; scope: StorageScope }>;
 
 export type SliceName = keyof typeof SLICES;

@@ -11,3 +11,11 @@ jest.mock(
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
+// With Node's Buffer in scope, this library takes Expo's UTF-8-only TextDecoder for Node's.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
+  globalThis.Buffer = Buffer;
+  return library;
+});

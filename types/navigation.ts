@@ -10,6 +10,7 @@ export type SchoolStackParams = {
 };
 
 export type TabParams = {
+  ScoresTab: undefined;
   ExercisesTab: undefined;
   SchoolTab: NavigatorScreenParams<SchoolStackParams> | undefined;
 };
@@ -20,6 +21,7 @@ export type RootStackParams = {
   ForgotPassword: { identifier: string };
   ResetPassword: { identifier: string; isCodeSent: boolean };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  ScoreEditor: { scoreId: string };
   ExerciseRunner: { exerciseId: string };
   ExerciseResult: { attempt: AttemptCreate; attemptNumber: number; previousBestScore?: number };
 };

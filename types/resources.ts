@@ -10,3 +10,4 @@ export type ExerciseFamily = Schemas["ExerciseFamily"];
 export type Language = keyof Schemas["LocalizedText"];
 export type PartWritingPrompt = Schemas["PartWritingPrompt"];
 export type Profile = Schemas["ProfileResponse"];
+export type ScoreSummary = Schemas["ScoreSummaryResponse"];

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import ExerciseResultScreen from "./ExerciseResultScreen";
 import ExerciseRunnerScreen from "./ExerciseRunnerScreen";
 import StudentTabs from "./StudentTabs";
+import ScoreEditorScreen from "../common/ScoreEditorScreen";
 import { RootStack, SCREEN_OPTIONS } from "../navigation/navigators";
 
 export default function StudentNavigator(): ReactNode {
@@ -16,6 +17,11 @@ export default function StudentNavigator(): ReactNode {
         options={{ gestureEnabled: false }}
       />
       <RootStack.Screen name="ExerciseResult" component={ExerciseResultScreen} />
+      <RootStack.Screen
+        name="ScoreEditor"
+        component={ScoreEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
     </RootStack.Navigator>
   );
 }

@@ -3,12 +3,18 @@ import { useTranslation } from "react-i18next";
 
 import ExercisesScreen from "./ExercisesScreen";
 import SchoolNavigator from "../common/SchoolNavigator";
+import ScoresScreen from "../common/ScoresScreen";
 import { createTabOptions, renderTabBar, SCREEN_OPTIONS, Tabs } from "../navigation/navigators";
 
 export default function StudentTabs(): ReactNode {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="ScoresTab"
+        component={ScoresScreen}
+        options={createTabOptions(t("tabs.scores"), "musical-notes")}
+      />
       <Tabs.Screen
         name="ExercisesTab"
         component={ExercisesScreen}

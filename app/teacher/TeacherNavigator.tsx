@@ -1,12 +1,18 @@
 import type { ReactNode } from "react";
 
 import TeacherTabs from "./TeacherTabs";
+import ScoreEditorScreen from "../common/ScoreEditorScreen";
 import { RootStack, SCREEN_OPTIONS } from "../navigation/navigators";
 
 export default function TeacherNavigator(): ReactNode {
   return (
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Tabs" component={TeacherTabs} />
+      <RootStack.Screen
+        name="ScoreEditor"
+        component={ScoreEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
     </RootStack.Navigator>
   );
 }

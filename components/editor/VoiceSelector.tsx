@@ -19,12 +19,15 @@ type VoiceSelectorProps = {
   selectedIndex: number;
   /** The given voice of an exercise, which cannot be selected. */
   lockedIndex?: number;
+  /** Names the voices 1 to 4, for a score that is not choral. */
+  isNumbered?: boolean;
   onSelect: (index: number) => void;
 };
 
 export default function VoiceSelector({
   selectedIndex,
   lockedIndex,
+  isNumbered,
   onSelect,
 }: VoiceSelectorProps): ReactNode {
   const { t } = useTranslation("notation");
@@ -43,7 +46,7 @@ export default function VoiceSelector({
         const isSelected = index === selectedIndex;
         const isLocked = index === lockedIndex;
         const voiceColor = getItem(VOICE_COLORS, index);
-        const name = t(`voices.${voice}`);
+        const name = isNumbered ? t("numberedVoice", { number: index + 1 }) : t(`voices.${voice}`);
         return (
           <Touchable
             key={voice}
@@ -68,7 +71,7 @@ export default function VoiceSelector({
               </AppText>
             </View>
             <AppText variant="micro" color={isSelected ? "surface" : "textSecondary"} isCompact>
-              {t(`shortVoices.${voice}`)}
+              {isNumbered ? t("voiceSelector") : t(`shortVoices.${voice}`)}
             </AppText>
           </Touchable>
         );

@@ -3,7 +3,7 @@ import { PixelRatio, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
 
-import { toPathUnits } from "@/music/engraving/shapes";
+import { type Point, toPathUnits } from "@/music/engraving/shapes";
 import { engraveSystem } from "@/music/engraving/system/engraveSystem";
 import type { SystemPlan } from "@/music/engraving/systemPlan";
 
@@ -26,7 +26,9 @@ export default function SystemView({
   getEventColor,
   renderUnderlay,
   renderOverlay,
+  renderControls,
   onTap,
+  onLongPress,
 }: SystemViewProps): ReactNode {
   const system = engraveSystem(plan);
   const pointsPerSpace = width / system.width;
@@ -34,13 +36,21 @@ export default function SystemView({
     (system.height * pointsPerSpace * PixelRatio.get()) / MAX_TILE_PIXELS,
   );
   const tileHeight = system.height / tileCount;
+  const toStaffSpaces = ({ x, y }: Point): Point => ({
+    x: x / pointsPerSpace,
+    y: y / pointsPerSpace,
+  });
   const tap = Gesture.Tap()
     .enabled(onTap !== undefined)
     .runOnJS(true)
-    .onStart(({ x, y }) => onTap?.(system, { x: x / pointsPerSpace, y: y / pointsPerSpace }));
+    .onStart((event) => onTap?.(system, toStaffSpaces(event)));
+  const longPress = Gesture.LongPress()
+    .enabled(onLongPress !== undefined)
+    .runOnJS(true)
+    .onStart((event) => onLongPress?.(system, toStaffSpaces(event)));
 
   return (
-    <GestureDetector gesture={tap} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(longPress, tap)} touchAction="pan-y">
       <View collapsable={false} testID="score-system">
         {Array.from({ length: tileCount }, (_, tileIndex) => (
           <Svg
@@ -61,6 +71,7 @@ export default function SystemView({
             {renderOverlay?.(system)}
           </Svg>
         ))}
+        {renderControls?.(system, pointsPerSpace)}
       </View>
     </GestureDetector>
   );

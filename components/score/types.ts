@@ -14,6 +14,9 @@ export interface SystemDecorations {
   /** SVG elements behind and in front of the notes, in path units. */
   renderUnderlay?: (system: EngravedSystem) => ReactNode;
   renderOverlay?: (system: EngravedSystem) => ReactNode;
+  /** Views over a system, which it positions in points. */
+  renderControls?: (system: EngravedSystem, pointsPerSpace: number) => ReactNode;
   /** `point` is in the system's staff spaces. */
   onTap?: (system: EngravedSystem, point: Point) => void;
+  onLongPress?: (system: EngravedSystem, point: Point) => void;
 }

@@ -1,8 +1,10 @@
 import { createPhoneServices } from "@/services/device/phoneServices";
 import type { DeviceServices } from "@/services/device/types";
 
+import BrowserKeyListener from "./BrowserKeyListener";
 import { browserConnectivity } from "./connectivity";
 import { browserDocumentPicker, browserFileSharing, browserPrinter } from "./documents";
+import { createBrowserFileStorage } from "./fileStorage";
 import { browserMicrophone } from "./microphone";
 import { createBrowserMidiInput } from "./midiInput";
 
@@ -14,7 +16,10 @@ export function createBrowserServices(): DeviceServices {
     connectivity: browserConnectivity,
     documentPicker: browserDocumentPicker,
     fileSharing: browserFileSharing,
+    fileStorage: createBrowserFileStorage(),
     haptics: { playEffect: () => undefined },
+    HardwareKeyListener: BrowserKeyListener,
+    keepScreenAwake: () => () => undefined,
     printer: browserPrinter,
     microphone: browserMicrophone,
     midiInput: createBrowserMidiInput(),

@@ -32,6 +32,7 @@ export const common = {
   notices: {
     midiFailed: "The MIDI keyboard could not be opened. Plug it in again.",
     playbackFailed: "The sound could not be played. Try again.",
+    scoreConflict: "A score was edited on two devices. Both versions are in Scores.",
     writeFailed: "Could not save on this phone. Free some storage space.",
     itemRefused: "Not sent.",
     itemFailed: "Not sent. You can retry in Settings.",

@@ -1,5 +1,6 @@
 export { auth } from "./auth";
 export { common } from "./common";
+export { editor } from "./editor";
 export { errors } from "./errors";
 export { exercises } from "./exercises";
 export { harmony } from "./harmony";
@@ -7,4 +8,5 @@ export { input } from "./input";
 export { notation } from "./notation";
 export { outbox } from "./outbox";
 export { scoreFiles } from "./scoreFiles";
+export { scores } from "./scores";
 export { settings } from "./settings";

@@ -12,6 +12,7 @@ export const notation = {
     bass: "Bass",
   },
   voiceSelector: "Voice",
+  numberedVoice: "Voice {{number}}",
   lockedVoice: "{{voice}}, given",
   piano: "Piano keyboard",
   barAndBeat: "Bar {{bar}}, beat {{beat}}",

@@ -4,5 +4,7 @@ export const outbox = {
   discardHint: "It will never reach the school.",
   kinds: {
     attempt: "Exercise attempt",
+    score: "Score",
+    scoreDeletion: "Score deletion",
   },
 } as const;

@@ -35,6 +35,8 @@ export const common: Translation<typeof en.common> = {
   notices: {
     midiFailed: "Impossible d’ouvrir le clavier MIDI. Rebranchez-le.",
     playbackFailed: "Impossible de jouer le son. Réessayez.",
+    scoreConflict:
+      "Une partition a été modifiée sur deux appareils. Les deux versions sont dans Partitions.",
     writeFailed: "Enregistrement impossible sur ce téléphone. Libérez de l’espace.",
     itemRefused: "Envoi refusé.",
     itemFailed: "Échec de l’envoi. Vous pouvez réessayer dans Réglages.",

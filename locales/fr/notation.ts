@@ -15,6 +15,7 @@ export const notation: Translation<typeof en.notation> = {
     bass: "Basse",
   },
   voiceSelector: "Voix",
+  numberedVoice: "Voix {{number}}",
   lockedVoice: "{{voice}}, partie donnée",
   piano: "Clavier de piano",
   barAndBeat: "Mesure {{bar}}, temps {{beat}}",

@@ -7,5 +7,7 @@ export const outbox: Translation<typeof en.outbox> = {
   discardHint: "Il ne parviendra jamais à l’école.",
   kinds: {
     attempt: "Tentative d’exercice",
+    score: "Partition",
+    scoreDeletion: "Suppression d’une partition",
   },
 };

@@ -1,7 +1,7 @@
 // Structural updates. Each copies only the path to the change and shares everything else.
 import { updateItem } from "../arrays";
 import { findEventIndex } from "../score/events";
-import type { Measure, Score, ScoreEvent, ScorePosition } from "../score/model";
+import type { Measure, Score, ScoreEvent, ScorePosition, StaffMeasure } from "../score/model";
 
 export function updateMeasure(
   score: Score,
@@ -11,18 +11,25 @@ export function updateMeasure(
   return { ...score, measures: updateItem(score.measures, measureIndex, update) };
 }
 
+export function updateStaff(
+  measure: Measure,
+  staffIndex: number,
+  update: (staff: StaffMeasure) => StaffMeasure,
+): Measure {
+  return { ...measure, staves: updateItem(measure.staves, staffIndex, update) };
+}
+
 export function updateVoice(
   score: Score,
   { measureIndex, staffIndex, voiceIndex }: ScorePosition,
   update: (events: readonly ScoreEvent[]) => readonly ScoreEvent[],
 ): Score {
-  return updateMeasure(score, measureIndex, (measure) => ({
-    ...measure,
-    staves: updateItem(measure.staves, staffIndex, (staff) => ({
+  return updateMeasure(score, measureIndex, (measure) =>
+    updateStaff(measure, staffIndex, (staff) => ({
       ...staff,
       voices: updateItem(staff.voices, voiceIndex, update),
     })),
-  }));
+  );
 }
 
 /** Replaces the event that sounds at `position`. `update` must keep its duration. */

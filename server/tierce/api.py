@@ -9,6 +9,7 @@ from tierce.exercises.router import router as exercises_router
 from tierce.health.router import router as health_router
 from tierce.progress.router import router as progress_router
 from tierce.schemas import ErrorResponse
+from tierce.scores.router import router as scores_router
 from tierce.users.router import router as users_router
 
 api_router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
@@ -16,6 +17,7 @@ api_router.include_router(auth_router)
 api_router.include_router(exercises_router)
 api_router.include_router(health_router)
 api_router.include_router(progress_router)
+api_router.include_router(scores_router)
 api_router.include_router(users_router)
 
 

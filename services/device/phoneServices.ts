@@ -8,7 +8,10 @@ import { createConnectivity } from "./connectivity";
 import { createDocumentPicker } from "./documents/documentPicker";
 import { fileSharing } from "./documents/fileSharing";
 import { printer } from "./documents/printer";
+import { fileStorage } from "./fileStorage";
 import { createHaptics } from "./haptics";
+import HardwareKeyListener from "./HardwareKeyListener";
+import { keepScreenAwake } from "./keepAwake";
 import { lifecycle } from "./lifecycle";
 import { createPhoneMidiInput } from "./midi/phoneMidiInput";
 import { secureStorage } from "./secureStorage";
@@ -23,7 +26,10 @@ export function createPhoneServices(): DeviceServices {
     createId: () => v4({ random: getRandomValues(new Uint8Array(UUID_BYTE_COUNT)) }),
     documentPicker: createDocumentPicker(),
     fileSharing,
+    fileStorage,
     haptics: createHaptics(microphone),
+    HardwareKeyListener,
+    keepScreenAwake,
     keyValueStorage: AsyncStorage,
     lifecycle,
     printer,

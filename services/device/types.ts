@@ -1,3 +1,5 @@
+import type { ComponentType } from "react";
+
 import type { Microphone, Synth } from "./audio/types";
 import type { DocumentPicker, FileSharing, Printer } from "./documents/types";
 import type { MidiInput } from "./midi/types";
@@ -12,6 +14,27 @@ export interface KeyValueStorage {
 
 /** The keychain or keystore, for small secrets. */
 export type SecureStorage = KeyValueStorage;
+
+/**
+ * Text files by relative path, which the system neither backs up nor purges. A failed write leaves
+ * the previous text intact. Calls for one path must not overlap.
+ */
+export type FileStorage = KeyValueStorage;
+
+export interface HardwareKeyPress {
+  /** The position of the key, as in the DOM: `KeyA`, `Digit1`, `ArrowLeft`. */
+  readonly code: string;
+  /** What the key types in the user's layout. */
+  readonly character: string;
+  readonly hasShift: boolean;
+  /** Control or Command. */
+  readonly hasCommand: boolean;
+}
+
+export interface HardwareKeyListenerProps {
+  /** Returns whether the key was handled. */
+  readonly onKeyPress: (keyPress: HardwareKeyPress) => boolean;
+}
 
 export interface Connectivity {
   /** Calls `listener` with the current state, then with each change. */
@@ -34,7 +57,11 @@ export interface DeviceServices {
   readonly createId: () => string;
   readonly documentPicker: DocumentPicker;
   readonly fileSharing: FileSharing;
+  readonly fileStorage: FileStorage;
   readonly haptics: Haptics;
+  /** Listens to a hardware keyboard, and holds the focus, while it is mounted. */
+  readonly HardwareKeyListener: ComponentType<HardwareKeyListenerProps>;
+  readonly keepScreenAwake: (tag: string) => Unsubscribe;
   readonly keyValueStorage: KeyValueStorage;
   readonly lifecycle: AppLifecycle;
   readonly printer: Printer;

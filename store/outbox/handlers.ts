@@ -1,7 +1,10 @@
 import { attemptHandler } from "../attempts";
 import type { OutboxHandler } from "./handler";
 import type { OutboxKind, OutboxPayloads } from "./outbox.slice";
+import { scoreDeletionHandler, scoreUploadHandler } from "../scores/scoreSync";
 
 export const OUTBOX_HANDLERS: { [Kind in OutboxKind]: OutboxHandler<OutboxPayloads[Kind]> } = {
   attempt: attemptHandler,
+  score: scoreUploadHandler,
+  scoreDeletion: scoreDeletionHandler,
 };

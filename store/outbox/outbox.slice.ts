@@ -6,6 +6,8 @@ import type { AttemptCreate } from "@/types/resources";
 /** The payload of each kind of queued write. `handlers.ts` has one handler for each. */
 export interface OutboxPayloads {
   attempt: AttemptCreate;
+  score: { scoreId: string };
+  scoreDeletion: { scoreId: string; baseRevision: number };
 }
 
 export type OutboxKind = keyof OutboxPayloads;

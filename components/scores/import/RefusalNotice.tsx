@@ -2,12 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import InlineNotice from "@/components/common/InlineNotice";
-import {
-  type ImportError,
-  MAX_MEASURE_COUNT,
-  MAX_SCORE_MEGABYTES,
-  MAX_STAFF_COUNT,
-} from "@/music/formats/musicxml/importError";
+import { type ImportError, MAX_SCORE_MEGABYTES } from "@/music/formats/musicxml/importError";
+import { MAX_MEASURE_COUNT, MAX_STAFF_COUNT } from "@/music/score/limits";
 
 const LIMITS = {
   maxMegabytes: MAX_SCORE_MEGABYTES,

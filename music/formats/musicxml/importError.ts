@@ -1,7 +1,5 @@
 export const MAX_SCORE_MEGABYTES = 10;
 const MAX_SCORE_BYTES = MAX_SCORE_MEGABYTES * 1024 * 1024;
-export const MAX_MEASURE_COUNT = 2500;
-export const MAX_STAFF_COUNT = 32;
 
 export type ImportErrorCode =
   | "fileTooLarge"

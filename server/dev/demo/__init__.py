@@ -3,6 +3,7 @@
 from sqlalchemy import func, select
 
 from dev.demo.people import DEMO_MARKER_CLASS_ID, create_people
+from dev.demo.scores import create_scores
 from tierce.config import Settings
 from tierce.curriculum.loader import install_curriculum
 from tierce.database import open_transaction
@@ -15,7 +16,8 @@ async def load_demo_school(settings: Settings) -> None:
         await install_curriculum(session)
         if await session.get(SchoolClass, DEMO_MARKER_CLASS_ID):
             return
-        await create_people(session, settings)
+        people = await create_people(session, settings)
+        create_scores(session, people)
 
 
 async def refuse_real_school(database_url: str) -> None:

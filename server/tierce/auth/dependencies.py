@@ -11,9 +11,8 @@ from tierce.dependencies import AppSettings, DatabaseSession
 from tierce.errors import AuthenticationError, ErrorCode, ForbiddenError
 from tierce.models import Role, User
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+bearer_scheme = HTTPBearer(auto_error=False)
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def get_current_user(

@@ -5,6 +5,7 @@ from tierce.models.base import Base
 from tierce.models.exercises import Attempt, Exercise, ExerciseFamily
 from tierce.models.progress import YearGrade, YearRanking
 from tierce.models.school import CohortScope, SchoolSettings
+from tierce.models.scores import Score
 from tierce.models.users import ClassTeacher, Role, SchoolClass, User
 
 __all__ = [
@@ -21,6 +22,7 @@ __all__ = [
     "Role",
     "SchoolClass",
     "SchoolSettings",
+    "Score",
     "User",
     "YearGrade",
     "YearRanking",

@@ -7,8 +7,9 @@ import { findChild, listChildren, parseInteger, type XmlElement } from "./xmlTre
 import { getItem, getLastItem, groupBy } from "../../../arrays";
 import { CLEFS } from "../../../score/clef";
 import { TICKS_PER_QUARTER } from "../../../score/duration";
+import { MAX_MEASURE_COUNT, MAX_STAFF_COUNT } from "../../../score/limits";
 import { listPartStaves } from "../../../score/parts";
-import { ImportError, MAX_MEASURE_COUNT, MAX_STAFF_COUNT, runInMeasure } from "../importError";
+import { ImportError, runInMeasure } from "../importError";
 
 const EMPTY_MEASURE: XmlElement = { name: "measure", attributes: {}, children: [], text: "" };
 

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScoreEditor } from "@/hooks/editor/useScoreEditor";
+import { type OffsetLister, stepCaret } from "@/music/editing/editorState";
+
+import PanelKey from "../PanelKey";
+
+type CaretKeysProps = Pick<ScoreEditor, "applyEdit"> & {
+  listOffsets?: OffsetLister;
+  deleteLabel: string;
+  onDelete: () => void;
+};
+
+/** Previous, next and delete, which end a row in every panel. */
+export default function CaretKeys({
+  applyEdit,
+  listOffsets,
+  deleteLabel,
+  onDelete,
+}: CaretKeysProps): ReactNode {
+  const { t } = useTranslation("notation");
+  return (
+    <>
+      <PanelKey
+        label={t("previous")}
+        symbol="arrow-back"
+        onPress={() => applyEdit((state) => stepCaret(state, -1, listOffsets))}
+      />
+      <PanelKey
+        label={t("next")}
+        symbol="arrow-forward"
+        onPress={() => applyEdit((state) => stepCaret(state, 1, listOffsets))}
+      />
+      <PanelKey label={deleteLabel} symbol="backspace-outline" onPress={onDelete} />
+    </>
+  );
+}

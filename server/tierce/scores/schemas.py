@@ -1,0 +1,41 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from tierce.schemas import ApiModel, NonNegativeInt32, ShortText, StorableText, Timestamp
+
+MAX_STAFF_COUNT = 32
+
+
+class ScoreSave(ApiModel):
+    title: ShortText
+    content: Annotated[StorableText, Field(min_length=1, description="MusicXML")]
+    staves: Annotated[int, Field(ge=1, le=MAX_STAFF_COUNT)]
+    updated_at: Timestamp
+    base_revision: Annotated[
+        NonNegativeInt32, Field(description="The revision that was edited; 0 for a new score")
+    ]
+    device_id: UUID
+    save_id: UUID
+
+
+class ScoreSummaryResponse(ApiModel):
+    id: UUID
+    owner_id: UUID
+    title: str
+    staves: int
+    updated_at: datetime
+    revision: int
+    is_conflict_copy: bool
+
+
+class ScoreResponse(ScoreSummaryResponse):
+    content: str
+
+
+class ScoreSaveResponse(ApiModel):
+    score: ScoreSummaryResponse
+    is_current: Annotated[bool, Field(description="False if another device's version is newer")]
+    conflict_copy: ScoreSummaryResponse | None

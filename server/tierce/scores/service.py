@@ -1,0 +1,115 @@
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import undefer
+
+from tierce.errors import ErrorCode, ForbiddenError, NotFoundError
+from tierce.models import Score, User
+from tierce.scores.schemas import ScoreSave
+from tierce.users.visibility import select_visible_user_ids
+
+
+def select_visible_scores(viewer: User) -> Select[Score]:
+    return select(Score).where(Score.owner_id.in_(select_visible_user_ids(viewer)), ~Score.deleted)
+
+
+async def list_scores(session: AsyncSession, viewer: User, owner_id: UUID) -> Sequence[Score]:
+    query = select_visible_scores(viewer).where(Score.owner_id == owner_id)
+    return (await session.scalars(query.order_by(Score.updated_at.desc(), Score.id))).all()
+
+
+async def get_score(session: AsyncSession, viewer: User, score_id: UUID) -> Score:
+    """Return a visible score with its content."""
+    query = select_visible_scores(viewer).where(Score.id == score_id)
+    score = await session.scalar(query.options(undefer(Score.content)))
+    if score is None:
+        raise NotFoundError(f"score_id={score_id} does not exist")
+    return score
+
+
+async def save_score(
+    session: AsyncSession, owner: User, score_id: UUID, save: ScoreSave
+) -> tuple[Score, Score | None]:
+    """Apply `save`; return the score and, after a divergence, the copy of the older version."""
+    save = save.model_copy(update={"updated_at": min(save.updated_at, datetime.now(UTC))})
+    # A new score starts as a deleted row, so that concurrent first saves wait on one lock.
+    await session.execute(
+        insert(Score)
+        .values(id=score_id, owner_id=owner.id, revision=0, deleted=True)
+        .values(title="", content="", staves=save.staves, updated_at=save.updated_at)
+        .on_conflict_do_nothing()
+    )
+    score = await session.get_one(Score, score_id, with_for_update=True)
+    require_owner(score, owner)
+
+    is_replay = score.last_save_ids.get(str(save.device_id)) == str(save.save_id)
+    is_superseded = score.device_id == save.device_id and save.updated_at < score.updated_at
+    if is_replay or is_superseded:
+        return score, None
+    score.last_save_ids = score.last_save_ids | {str(save.device_id): str(save.save_id)}
+
+    if score.deleted or not has_diverged(score, save.base_revision, save.device_id):
+        apply_save(score, save)
+        return score, None
+    return score, await resolve_conflict(session, score, save)
+
+
+async def delete_score(
+    session: AsyncSession, owner: User, score_id: UUID, base_revision: int, device_id: UUID
+) -> None:
+    """Delete a score, unless another device has edited it since `base_revision`."""
+    score = await session.get(Score, score_id, with_for_update=True)
+    if score is None:
+        return
+    require_owner(score, owner)
+    if not has_diverged(score, base_revision, device_id):
+        score.deleted = True
+        score.title = score.content = ""
+
+
+def require_owner(score: Score, user: User) -> None:
+    if score.owner_id != user.id:
+        raise ForbiddenError(ErrorCode.FORBIDDEN, f"score_id={score.id} belongs to another user")
+
+
+def has_diverged(score: Score, base_revision: int, device_id: UUID) -> bool:
+    # A device that missed the response to its own save has an old base, but no divergence.
+    return score.revision != base_revision and score.device_id != device_id
+
+
+def apply_save(score: Score, save: ScoreSave) -> None:
+    score.title = save.title
+    score.content = save.content
+    score.staves = save.staves
+    score.updated_at = save.updated_at
+    score.device_id = save.device_id
+    score.revision += 1
+    score.deleted = False
+    score.is_conflict_copy = False
+
+
+async def resolve_conflict(session: AsyncSession, score: Score, save: ScoreSave) -> Score | None:
+    """Keep the later version in `score`, and return a copy of the other unless they are equal."""
+    await session.refresh(score, ["content"])
+    if (score.title, score.content) == (save.title, save.content):
+        apply_save(score, save)
+        return None
+
+    older = save if save.updated_at < score.updated_at else score
+    conflict_copy = Score(
+        owner_id=score.owner_id,
+        title=older.title,
+        content=older.content,
+        staves=older.staves,
+        updated_at=older.updated_at,
+        is_conflict_copy=True,
+    )
+    session.add(conflict_copy)
+    if older is score:
+        apply_save(score, save)
+    await session.flush()
+    return conflict_copy

@@ -1,0 +1,115 @@
+// What screens do with scores. Each change is stored on the phone first, and works offline.
+import type { Score } from "@/music/score/model";
+
+import { enqueueItem } from "../outbox/outbox.slice";
+import type { AppThunk } from "../types";
+import {
+  readPreviewFile,
+  readScoreFile,
+  recordEdit,
+  removeScoreFiles,
+  runExclusive,
+  writeScoreFile,
+} from "./scoreFiles";
+import { selectScoreRecord } from "./scores.slice";
+import { cancelScoreUploads, downloadScore, needsDownload, queueScoreUpload } from "./scoreSync";
+
+export const MAX_TITLE_LENGTH = 120;
+/** After this time an outdated file opens instead of its download. */
+const UPDATE_TIMEOUT_MS = 5_000;
+
+export interface OpenedScore {
+  readonly score: Score;
+  /** Passed back to `saveScore`, so that a change from another device is never overwritten. */
+  readonly baseRevision: number;
+}
+
+/** Writes a score to the phone. `queueScoreUpload` then sends it. */
+export function saveScore(
+  scoreId: string,
+  { score, baseRevision }: OpenedScore,
+): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { device }) =>
+    runExclusive(scoreId, async () => {
+      const saveId = device.createId();
+      await dispatch(writeScoreFile(scoreId, score, saveId));
+      dispatch(recordEdit(scoreId, score, { saveId, baseRevision }));
+    });
+}
+
+/** Adds `score`, whose title must not be blank, to the user's scores and returns its id. */
+export function createScore(score: Score): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { device }) => {
+    const scoreId = device.createId();
+    const title = [...score.title.trim()].slice(0, MAX_TITLE_LENGTH).join("");
+    await dispatch(saveScore(scoreId, { score: { ...score, title }, baseRevision: 0 }));
+    dispatch(queueScoreUpload(scoreId));
+    return scoreId;
+  };
+}
+
+/** Resolves when `task` has settled or `timeoutMs` has passed. */
+function waitUntilSettled(task: Promise<unknown>, timeoutMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, timeoutMs);
+    void Promise.allSettled([task]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
+/** Reads the latest content of a score, including edits that have not reached the server. */
+export function openScore(scoreId: string): AppThunk<Promise<OpenedScore>> {
+  return async (dispatch, getState) => {
+    const readFile = (): Promise<OpenedScore> =>
+      runExclusive(scoreId, async () => ({
+        score: await dispatch(readScoreFile(scoreId)),
+        baseRevision: selectScoreRecord(getState(), scoreId)?.file?.baseRevision ?? 0,
+      }));
+    const record = selectScoreRecord(getState(), scoreId);
+    if (record?.file && needsDownload(record)) {
+      await waitUntilSettled(dispatch(downloadScore(scoreId)), UPDATE_TIMEOUT_MS);
+    }
+    try {
+      return await readFile();
+    } catch (error) {
+      if (record?.syncState !== "synced") {
+        throw error;
+      }
+      await dispatch(downloadScore(scoreId));
+      return readFile();
+    }
+  };
+}
+
+/** Reads the first measures of a score, or undefined if it has not been downloaded. */
+export function readScorePreview(scoreId: string): AppThunk<Promise<Score | undefined>> {
+  return (dispatch) => runExclusive(scoreId, () => dispatch(readPreviewFile(scoreId)));
+}
+
+export function renameScore(scoreId: string, title: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { score, baseRevision } = await dispatch(openScore(scoreId));
+    await dispatch(saveScore(scoreId, { score: { ...score, title }, baseRevision }));
+    dispatch(queueScoreUpload(scoreId));
+  };
+}
+
+export function duplicateScore(scoreId: string, title: string): AppThunk<Promise<string>> {
+  return async (dispatch) => {
+    const { score } = await dispatch(openScore(scoreId));
+    return dispatch(createScore({ ...score, title }));
+  };
+}
+
+export function deleteScore(scoreId: string): AppThunk<Promise<void>> {
+  return (dispatch, getState, { device }) =>
+    runExclusive(scoreId, async () => {
+      const baseRevision = selectScoreRecord(getState(), scoreId)?.revision ?? 0;
+      const payload = { scoreId, baseRevision };
+      dispatch(cancelScoreUploads(scoreId));
+      dispatch(enqueueItem({ id: device.createId(), kind: "scoreDeletion", payload }));
+      await dispatch(removeScoreFiles(scoreId));
+    });
+}
