@@ -10,3 +10,6 @@ export const EXERCISE_FAMILIES: readonly ExerciseFamily[] = [
   "noteReading",
   "earTraining",
 ];
+
+/** The yearly grades; the last is the top band. */
+export const GRADES = [1, 2, 3, 4, 5, 6, 7];

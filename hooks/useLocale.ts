@@ -1,3 +1,6 @@
+import type { Locale as DateLocale } from "date-fns";
+import { enGB } from "date-fns/locale/en-GB";
+import { fr } from "date-fns/locale/fr";
 import { useTranslation } from "react-i18next";
 
 import type { FigureConvention } from "@/music/theory/figuredBass";
@@ -8,14 +11,15 @@ export interface Locale {
   readonly language: Language;
   readonly noteNaming: NoteNaming;
   readonly figureConvention: FigureConvention;
+  readonly dateLocale: DateLocale;
 }
 
 const LOCALES: Record<Language, Locale> = {
-  en: { language: "en", noteNaming: "letters", figureConvention: "standard" },
-  fr: { language: "fr", noteNaming: "solfege", figureConvention: "french" },
+  en: { language: "en", noteNaming: "letters", figureConvention: "standard", dateLocale: enGB },
+  fr: { language: "fr", noteNaming: "solfege", figureConvention: "french", dateLocale: fr },
 };
 
-/** Returns the current language and its musical conventions. */
+/** Returns the current language and its conventions for music and dates. */
 export function useLocale(): Locale {
   return LOCALES[useTranslation().i18n.language as Language];
 }

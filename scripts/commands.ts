@@ -4,6 +4,7 @@ import path from "node:path";
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, "server");
+export const CURRICULUM_DIRECTORY = path.join(SERVER_DIRECTORY, "tierce/curriculum/exercises");
 export const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
 
 /** The project uses no Expo account or service, so the CLI never needs the network. */

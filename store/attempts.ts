@@ -4,6 +4,7 @@ import { attemptsApi, postAttempt } from "@/services/attempts.service";
 import type { AttemptCreate, AttemptSummary } from "@/types/resources";
 
 import { deleteExerciseDraft } from "./exerciseDrafts.slice";
+import { markSeedUsed } from "./exerciseSeeds.slice";
 import type { OutboxHandler } from "./outbox/handler";
 import { enqueueItem, selectOutboxItems } from "./outbox/outbox.slice";
 import type { AppThunk } from "./types";
@@ -12,6 +13,7 @@ export function submitAttempt(attempt: AttemptCreate): AppThunk {
   return (dispatch) => {
     dispatch(enqueueItem({ id: attempt.id, kind: "attempt", payload: attempt }));
     dispatch(deleteExerciseDraft(attempt.exerciseId));
+    dispatch(markSeedUsed(attempt));
   };
 }
 

@@ -1,6 +1,7 @@
 import { api } from "@/services/http/api";
 
 import { exerciseDraftsSlice } from "./exerciseDrafts.slice";
+import { exerciseSeedsSlice } from "./exerciseSeeds.slice";
 import { noticesSlice } from "./notices.slice";
 import { outboxSlice } from "./outbox/outbox.slice";
 import { preferencesSlice } from "./preferences.slice";
@@ -18,6 +19,7 @@ export type StorageScope = "device" | "account" | "cache" | "memory";
 export const SLICES = {
   api: { reducer: api.reducer, scope: "cache" },
   exerciseDrafts: { reducer: exerciseDraftsSlice.reducer, scope: "account" },
+  exerciseSeeds: { reducer: exerciseSeedsSlice.reducer, scope: "account" },
   notices: { reducer: noticesSlice.reducer, scope: "memory" },
   outbox: { reducer: outboxSlice.reducer, scope: "account" },
   preferences: { reducer: preferencesSlice.reducer, scope: "device" },

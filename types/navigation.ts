@@ -6,6 +6,7 @@ import type { AttemptCreate } from "./resources";
 /** The screens of the School tab, which keep the tab bar. */
 export type SchoolStackParams = {
   School: undefined;
+  Progress: undefined;
   Settings: undefined;
 };
 
@@ -23,7 +24,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ScoreEditor: { scoreId: string };
   ExerciseRunner: { exerciseId: string };
-  ExerciseResult: { attempt: AttemptCreate; attemptNumber: number; previousBestScore?: number };
+  ExerciseResult: { attempt: AttemptCreate; attemptNumber?: number; previousBestScore?: number };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

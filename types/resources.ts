@@ -3,11 +3,15 @@ import type { components } from "./api";
 /** Every request and response type: `Schemas["AttemptCreate"]`. Frequent ones have an alias. */
 export type Schemas = components["schemas"];
 
+export type Attempt = Schemas["AttemptResponse"];
 export type AttemptCreate = Schemas["AttemptCreate"];
 export type AttemptSummary = Schemas["AttemptSummaryResponse"];
 export type Exercise = Schemas["ExerciseResponse"];
 export type ExerciseFamily = Schemas["ExerciseFamily"];
+export type ExercisePrompt = Exercise["prompt"];
 export type Language = keyof Schemas["LocalizedText"];
 export type PartWritingPrompt = Schemas["PartWritingPrompt"];
 export type Profile = Schemas["ProfileResponse"];
 export type ScoreSummary = Schemas["ScoreSummaryResponse"];
+export type Progress = Schemas["ProgressResponse"];
+export type QuizPrompt = Exclude<ExercisePrompt, PartWritingPrompt>;

@@ -1,18 +1,22 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { useAccount } from "@/context/SessionContext";
 import type { SchoolStackParams } from "@/types/navigation";
 
 import SchoolScreen from "./SchoolScreen";
 import SettingsScreen from "./SettingsScreen";
 import { SCREEN_OPTIONS } from "../navigation/navigators";
+import ProgressScreen from "../student/ProgressScreen";
 
 const SchoolStack = createNativeStackNavigator<SchoolStackParams>();
 
 export default function SchoolNavigator(): ReactNode {
+  const isStudent = useAccount().user.role === "student";
   return (
     <SchoolStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <SchoolStack.Screen name="School" component={SchoolScreen} />
+      {isStudent && <SchoolStack.Screen name="Progress" component={ProgressScreen} />}
       <SchoolStack.Screen name="Settings" component={SettingsScreen} />
     </SchoolStack.Navigator>
   );

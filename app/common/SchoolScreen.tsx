@@ -13,7 +13,7 @@ import { useAccount } from "@/context/SessionContext";
 import type { SchoolScreenProps } from "@/types/navigation";
 
 export default function SchoolScreen({ navigation }: SchoolScreenProps<"School">): ReactNode {
-  const { t } = useTranslation(["common", "settings"]);
+  const { t } = useTranslation(["common", "progress", "settings"]);
   const { role, classes } = useAccount().user;
   const studentClass = role === "student" ? classes[0] : undefined;
   return (
@@ -23,6 +23,16 @@ export default function SchoolScreen({ navigation }: SchoolScreenProps<"School">
       </AppBar>
       <OfflineBanner />
       <ScrollContent>
+        {role === "student" && (
+          <Card isFlush>
+            <ListRow
+              title={t("progress:title")}
+              subtitle={t("progress:summary")}
+              leading={<IconTile icon="trending-up" />}
+              onPress={() => navigation.navigate("Progress")}
+            />
+          </Card>
+        )}
         <Card isFlush>
           <ListRow
             title={t("settings:title")}

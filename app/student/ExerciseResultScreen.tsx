@@ -1,3 +1,4 @@
+import { format } from "date-fns";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,10 +9,11 @@ import OfflineBanner from "@/components/common/OfflineBanner";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import StatusPill from "@/components/common/StatusPill";
-import PartWritingReview from "@/components/student/exercises/partWriting/PartWritingReview";
+import AttemptReview from "@/components/student/exercises/AttemptReview";
 import { useExercise } from "@/hooks/exercises/useExercise";
 import { useLocale } from "@/hooks/useLocale";
-import { useAppSelector } from "@/store/hooks";
+import { markSeedUsed } from "@/store/exerciseSeeds.slice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectIsQueued } from "@/store/outbox/outbox.slice";
 import type { RootScreenProps } from "@/types/navigation";
 
@@ -24,7 +26,8 @@ export default function ExerciseResultScreen({
   route,
 }: RootScreenProps<"ExerciseResult">): ReactNode {
   const { t } = useTranslation(["exercises", "common"]);
-  const { language } = useLocale();
+  const { language, dateLocale } = useLocale();
+  const dispatch = useAppDispatch();
   const { attempt, attemptNumber, previousBestScore } = route.params;
   const { exercise, nextExercise } = useExercise(attempt.exerciseId);
   const isQueued = useAppSelector((state) => selectIsQueued(state, attempt.id));
@@ -32,8 +35,10 @@ export default function ExerciseResultScreen({
     return <UnavailableScreen />;
   }
 
-  const subtitle = t("result.subtitle", {
-    number: attemptNumber,
+  const attemptName = attemptNumber
+    ? t("result.attemptNumber", { number: attemptNumber })
+    : format(attempt.createdAt, "PP", { locale: dateLocale });
+  const duration = t("result.duration", {
     minutes: Math.floor(attempt.durationSec / SECONDS_PER_MINUTE),
     seconds: attempt.durationSec % SECONDS_PER_MINUTE,
   });
@@ -42,15 +47,20 @@ export default function ExerciseResultScreen({
 
   return (
     <Screen>
-      <AppBar title={exercise.title[language]} subtitle={subtitle} onClose={navigation.goBack}>
+      <AppBar
+        title={exercise.title[language]}
+        subtitle={`${attemptName} · ${duration}`}
+        onClose={navigation.goBack}
+      >
         {isQueued && <StatusPill label={t("result.queued")} tone="warning" icon="time-outline" />}
       </AppBar>
       <OfflineBanner />
       <ScrollContent>
-        <PartWritingReview
-          prompt={exercise.prompt}
+        <AttemptReview
+          exercise={exercise}
           attempt={attempt}
           previousBestScore={previousBestScore}
+          onFixShown={() => dispatch(markSeedUsed(attempt))}
         />
       </ScrollContent>
       <ActionBar>

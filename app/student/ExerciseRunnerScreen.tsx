@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
 import Screen from "@/components/common/Screen";
-import PartWritingRunner from "@/components/student/exercises/partWriting/PartWritingRunner";
+import ExerciseRunner from "@/components/student/exercises/ExerciseRunner";
 import { useExercise } from "@/hooks/exercises/useExercise";
-import { useExerciseAttempt } from "@/hooks/exercises/useExerciseAttempt";
 import type { RootScreenProps } from "@/types/navigation";
 
 import UnavailableScreen from "../common/UnavailableScreen";
@@ -12,19 +11,16 @@ export default function ExerciseRunnerScreen({
   navigation,
   route,
 }: RootScreenProps<"ExerciseRunner">): ReactNode {
-  const { exerciseId } = route.params;
-  const { exercise } = useExercise(exerciseId);
-  const attempt = useExerciseAttempt(exerciseId);
+  const { exercise } = useExercise(route.params.exerciseId);
   if (!exercise) {
     return <UnavailableScreen />;
   }
   return (
     <Screen background="surface">
-      <PartWritingRunner
+      <ExerciseRunner
+        key={exercise.id}
         exercise={exercise}
-        prompt={exercise.prompt}
-        attempt={attempt}
-        onSubmit={(graded) => navigation.replace("ExerciseResult", attempt.submitAnswer(graded))}
+        onSubmitted={(result) => navigation.replace("ExerciseResult", result)}
         onClose={navigation.goBack}
       />
     </Screen>

@@ -27,10 +27,11 @@ export function placeMarks(system: EngravedSystem, marks: readonly ScoreMark[]):
     if (events.length === 0) {
       continue;
     }
+    const writtenEvents = events.filter(({ notes }) => notes.length > 0);
     const voicePoints = [
-      ...groupBy(events, (event) => `${event.staffIndex} ${event.voiceIndex}`).values(),
+      ...groupBy(writtenEvents, (event) => `${event.staffIndex} ${event.voiceIndex}`).values(),
     ].map((voiceEvents) => voiceEvents.map((event) => getEventPoint(system, event)));
-    const bounds = mergeBounds(voicePoints.flat().map(getNoteBounds));
+    const bounds = mergeBounds(events.map((event) => getNoteBounds(getEventPoint(system, event))));
     const lines = voicePoints.flatMap((points) =>
       points.slice(1).map((point, index) => [getItem(points, index), point] as const),
     );

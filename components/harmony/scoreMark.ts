@@ -5,7 +5,7 @@ import type { ScorePosition } from "@/music/score/model";
 /** A numbered finding drawn on the score. Its card carries the same number. */
 export interface ScoreMark {
   readonly number: number;
-  readonly tone: "danger" | "warning";
+  readonly tone: "danger" | "warning" | "primary";
   /** The events that it concerns, in time order. */
   readonly positions: readonly ScorePosition[];
 }

@@ -7,26 +7,24 @@ import {
   replaceState,
   undoStep,
 } from "@/music/editing/history";
-import {
-  createEmptyAnswer,
-  parseAnswer,
-  serializeAnswer,
-} from "@/music/exercises/partWriting/answer";
+import { serializeAnswer } from "@/music/exercises/partWriting/answer";
 import {
   alterNote,
   createEntryState,
   deleteNote,
-  enterNote,
+  enterNotes,
   type EntryOrder,
   type EntryState,
   moveCaret,
+  shiftOctave,
 } from "@/music/exercises/partWriting/entry";
 import {
   createTaskScore,
   readVoicings,
   type SlotAddress,
 } from "@/music/exercises/partWriting/taskScore";
-import type { PartWritingTask } from "@/music/harmony/task";
+import type { PlayedResponse } from "@/music/exercises/playedResponse";
+import type { GradedPartWriting } from "@/music/exercises/regradeAttempt";
 import type { Voicing } from "@/music/harmony/voices";
 
 import { useLocale } from "../useLocale";
@@ -38,7 +36,8 @@ export interface PartWritingEntry {
   readonly canUndo: boolean;
   readonly canRedo: boolean;
   readonly setOrder: (order: EntryOrder) => void;
-  readonly enterNote: (midiNumber: number) => void;
+  readonly enterNotes: (played: PlayedResponse) => void;
+  readonly shiftOctave: (octaveCount: number) => void;
   readonly alterNote: (alter: number) => void;
   readonly deleteNote: () => void;
   readonly moveCaret: (target: Partial<SlotAddress>) => void;
@@ -48,15 +47,14 @@ export interface PartWritingEntry {
 
 /** Holds the answer being written, with its undo history, and reports each change of its notes. */
 export function usePartWritingEntry(
-  task: PartWritingTask,
-  initialAnswer: string | undefined,
+  { task, voicings: initialVoicings }: GradedPartWriting,
   onAnswerChange: (answer: string) => void,
 ): PartWritingEntry {
   const { figureConvention } = useLocale();
   const [order, setOrder] = useState<EntryOrder>("byChord");
   const [history, setHistory] = useState(() => {
-    const voicings = initialAnswer ? parseAnswer(initialAnswer, task) : createEmptyAnswer(task);
-    return createHistory(createEntryState(task, createTaskScore(task, voicings, figureConvention)));
+    const score = createTaskScore(task, initialVoicings, figureConvention);
+    return createHistory(createEntryState(task, score));
   });
   const state = history.present;
   const voicings = readVoicings(state.task, state.score);
@@ -86,7 +84,8 @@ export function usePartWritingEntry(
     canUndo,
     canRedo,
     setOrder,
-    enterNote: (midiNumber) => applyEdit((current) => enterNote(current, midiNumber, order)),
+    enterNotes: (played) => applyEdit((current) => enterNotes(current, played, order)),
+    shiftOctave: (octaveCount) => applyEdit((current) => shiftOctave(current, octaveCount, order)),
     alterNote: (alter) => applyEdit((current) => alterNote(current, alter, order)),
     deleteNote: () => applyEdit((current) => deleteNote(current, order)),
     moveCaret: (target) => applyEdit((current) => moveCaret(current, target)),

@@ -7,6 +7,8 @@ export { harmony } from "./harmony";
 export { input } from "./input";
 export { notation } from "./notation";
 export { outbox } from "./outbox";
+export { progress } from "./progress";
+export { quiz } from "./quiz";
 export { scoreFiles } from "./scoreFiles";
 export { scores } from "./scores";
 export { settings } from "./settings";

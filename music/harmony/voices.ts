@@ -21,9 +21,17 @@ export const VOICE_RANGES: Record<Voice, { readonly lowest: Pitch; readonly high
   bass: { lowest: parsePitch("E2"), highest: parsePitch("D4") },
 };
 
+/** The octaves that the four ranges touch. */
+export const VOCAL_OCTAVES = [2, 3, 4, 5];
+
 export function isInVoiceRange(voice: Voice, midiNumber: number): boolean {
   const { lowest, highest } = VOICE_RANGES[voice];
   return midiNumber >= getMidiNumber(lowest) && midiNumber <= getMidiNumber(highest);
+}
+
+export function getRangeCenterMidiNumber(voice: Voice): number {
+  const { lowest, highest } = VOICE_RANGES[voice];
+  return Math.round((getMidiNumber(lowest) + getMidiNumber(highest)) / 2);
 }
 
 export function isInnerVoice(voice: Voice): boolean {

@@ -1,4 +1,6 @@
-import { getPianoKey, openExercise, playChords } from "../browser/exerciseActions";
+import { Note } from "tonal";
+
+import { enterAnswer, getPianoKey, openExercise, playChords } from "../browser/exerciseActions";
 import { expect, test } from "../browser/fixtures";
 import { FLAWLESS_CHORDS, PARALLEL_FIFTHS_CHORDS } from "../factories/answers";
 
@@ -20,6 +22,24 @@ test.describe("a figured bass", () => {
     await expect(page.getByTestId("score-mark-1")).toBeVisible();
     await expect(page.getByRole("heading", { name: "Parallel fifths" })).toBeVisible();
     await expect(app.getText("one perfect fifth (F–C) to another (G–D)")).toBeVisible();
+  });
+
+  test("MIDI chords fill the voices, and a fix changes one note", async ({ app, page }) => {
+    await page.evaluate(() => window.midiKeyboard.setPlugged(true));
+    await app.getControl("radio", "input:modes.midi").click();
+    for (const [index, chord] of PARALLEL_FIFTHS_CHORDS.entries()) {
+      await expect(app.getText(`Chord ${index + 1} of 9`)).toBeVisible();
+      await page.evaluate(
+        (notes) => window.midiKeyboard.playChord(notes),
+        chord.split(" ").map(Note.midi),
+      );
+    }
+    await expect(app.getText("Tenor · E4")).toBeVisible();
+    await app.pressButton("exercises:runner.submit");
+
+    await app.pressButton("exercises:fix.show");
+
+    await expect(app.getText("1 note changes")).toBeVisible();
   });
 
   test("an attempt made offline is graded at once and stored once", async ({
@@ -68,3 +88,25 @@ test.describe("a figured bass", () => {
     await expect(app.getText("In progress · 2 of 9 chords")).toBeVisible();
   });
 });
+
+for (const exerciseId of [
+  "modulation-1",
+  "borrowedChords-1",
+  "augmentedSixth-1",
+  "phraseAnalysis-3",
+  "noteReading-4",
+  "earTraining-3",
+]) {
+  test(`a right answer to ${exerciseId} is stored with 100`, async ({ app, student, callApi }) => {
+    await app.signIn(student);
+    await openExercise(app, exerciseId);
+    await enterAnswer(app, exerciseId);
+
+    await app.pressButton("exercises:runner.submit");
+
+    await expect(app.getText("No errors")).toBeVisible();
+    await expect
+      .poll(() => callApi(student, "GET", "/attempts"))
+      .toMatchObject([{ exerciseId, score: 100 }]);
+  });
+}

@@ -1,12 +1,8 @@
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
-
-const CURRICULUM_DIRECTORY = path.join(__dirname, "../../server/tierce/curriculum/exercises");
+import { readCurriculum } from "@/dev/sampleAnswers";
+import { CURRICULUM_DIRECTORY } from "@/scripts/commands";
 
 /** The curriculum, as `GET /exercises` returns it. */
-export const EXERCISES = readdirSync(CURRICULUM_DIRECTORY).flatMap((fileName) =>
-  JSON.parse(readFileSync(path.join(CURRICULUM_DIRECTORY, fileName), "utf8")),
-);
+export const EXERCISES = readCurriculum(CURRICULUM_DIRECTORY);
 
 export function getExercise(exerciseId) {
   return EXERCISES.find(({ id }) => id === exerciseId);
@@ -23,6 +19,28 @@ export function createAttempt(overrides = {}) {
     errors: [],
     durationSec: 60,
     createdAt: "2026-03-10T09:41:00.000Z",
+    ...overrides,
+  };
+}
+
+export function createProgress(overrides = {}) {
+  return {
+    schoolYear: "2025-2026",
+    cohortScope: "class",
+    minExerciseCount: 5,
+    exerciseCount: 6,
+    yearGrade: {
+      averageScore: 78,
+      grade: 7,
+      rank: 3,
+      cohortSize: 24,
+      computedAt: "2026-03-10T03:00:00Z",
+    },
+    weeklyScores: [
+      { weekStart: "2026-03-02", family: "voiceLeading", averageScore: 58, attemptCount: 4 },
+      { weekStart: "2026-03-09", family: "voiceLeading", averageScore: 86, attemptCount: 3 },
+    ],
+    frequentErrors: [{ rule: "parallelFifths", errorCount: 4, exerciseId: "voiceLeading-2" }],
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import { openExercise, playChords } from "../browser/exerciseActions";
+import { enterAnswer, openExercise, playChords } from "../browser/exerciseActions";
 import { expect, test } from "../browser/fixtures";
 import { FLAWLESS_CHORDS, PARALLEL_FIFTHS_CHORDS } from "../factories/answers";
 
@@ -8,6 +8,11 @@ test("part writing @wide", async ({ app, student }) => {
   await playChords(app, [...PARALLEL_FIFTHS_CHORDS.slice(0, 7), "B4 G4 B3", "G4 E4 C4"]);
   await app.pressButton("exercises:runner.submit");
   await app.captureScreen("result-errors");
+  await app.pressButton("exercises:fix.show");
+  await app.captureScreen("result-fix");
+  await app.pressButton("close");
+  await expect(app.page.getByRole("dialog")).toBeHidden();
+  await expect(app.getControl("button", "close")).toHaveCount(1);
   await app.pressButton("close");
 
   await openExercise(app, "voiceLeading-3");
@@ -43,3 +48,37 @@ test("exercise list states", async ({ app, page, student }) => {
   await expect(app.getControl("button", "retry")).toBeVisible();
   await app.captureScreen("exercises-error");
 });
+
+test("open exercise, left empty", async ({ app, student }) => {
+  await app.signIn(student);
+  await openExercise(app, "voiceLeading-4");
+  await app.captureScreen("runner-open");
+  await app.pressButton("exercises:vocabulary.open");
+  await app.captureScreen("runner-vocabulary");
+  await app.pressButton("close");
+  await app.pressButton("exercises:runner.submit");
+  await app.pressButton("exercises:runner.submitAnyway");
+  await app.captureScreen("result-empty");
+});
+
+for (const exerciseId of [
+  "phraseAnalysis-3",
+  "phraseAnalysis-5",
+  "noteReading-2",
+  "noteReading-5",
+  "earTraining-2",
+  "earTraining-4",
+  "earTraining-5",
+]) {
+  test(`${exerciseId} @wide`, async ({ app, student }) => {
+    await app.signIn(student);
+    await openExercise(app, exerciseId);
+    await enterAnswer(app, exerciseId, 2);
+    await app.pressButton("quiz:previous");
+    await app.captureScreen(`runner-${exerciseId}`);
+    await app.pressButton("exercises:runner.submit");
+    await app.captureScreen(`result-${exerciseId}`);
+    await app.pressButton("close");
+    await app.captureScreen(`exercises-${exerciseId.split("-")[0]}`);
+  });
+}

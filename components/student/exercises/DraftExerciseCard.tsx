@@ -6,8 +6,7 @@ import AppText from "@/components/common/AppText";
 import Button from "@/components/common/Button";
 import CardList from "@/components/common/CardList";
 import { SPACING } from "@/constants/theme";
-import { isCompleteVoicing, parseAnswer } from "@/music/exercises/partWriting/answer";
-import { createPartWritingTask } from "@/music/exercises/partWriting/variant";
+import { listCompletedFlags, regradeAttempt } from "@/music/exercises/regradeAttempt";
 import type { ExerciseDraft } from "@/store/exerciseDrafts.slice";
 import type { AttemptSummary, Exercise } from "@/types/resources";
 
@@ -29,7 +28,8 @@ export default function DraftExerciseCard({
   onOpen,
 }: DraftExerciseCardProps): ReactNode {
   const { t } = useTranslation("exercises");
-  const voicings = parseAnswer(draft.answer, createPartWritingTask(exercise.prompt, draft.seed));
+  const graded = regradeAttempt(exercise.prompt, draft);
+  const completedFlags = listCompletedFlags(graded);
   return (
     <CardList>
       <View style={styles.body}>
@@ -38,9 +38,9 @@ export default function DraftExerciseCard({
       </View>
       <View style={styles.footer}>
         <AppText variant="footnote" color="textSecondary" style={styles.progress}>
-          {t("inProgress", {
-            count: voicings.filter(isCompleteVoicing).length,
-            total: voicings.length,
+          {t(`${graded.kind}.inProgress`, {
+            count: completedFlags.filter(Boolean).length,
+            total: completedFlags.length,
           })}
         </AppText>
         <Button label={t("continue")} isCompact onPress={onOpen} />

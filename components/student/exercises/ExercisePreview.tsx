@@ -4,6 +4,7 @@ import ScoreThumbnail from "@/components/score/ScoreThumbnail";
 import { useLocale } from "@/hooks/useLocale";
 import { createPreviewScore } from "@/music/exercises/partWriting/preview";
 import { createPartWritingTask } from "@/music/exercises/partWriting/variant";
+import { createQuizPreviewScore } from "@/music/exercises/quiz/preview";
 import type { Exercise } from "@/types/resources";
 
 type ExercisePreviewProps = {
@@ -14,12 +15,15 @@ type ExercisePreviewProps = {
 };
 
 export default function ExercisePreview({
-  exercise,
+  exercise: { prompt },
   seed,
   height,
   staffSpace,
 }: ExercisePreviewProps): ReactNode {
   const { figureConvention } = useLocale();
-  const score = createPreviewScore(createPartWritingTask(exercise.prompt, seed), figureConvention);
+  const score =
+    prompt.kind === "partWriting"
+      ? createPreviewScore(createPartWritingTask(prompt, seed), figureConvention)
+      : createQuizPreviewScore(prompt, seed);
   return <ScoreThumbnail score={score} height={height} staffSpace={staffSpace} />;
 }

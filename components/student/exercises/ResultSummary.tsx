@@ -11,6 +11,7 @@ type ResultSummaryProps = {
   errorCount: number;
   detail: string;
   previousBestScore: number | undefined;
+  children?: ReactNode;
 };
 
 export default function ResultSummary({
@@ -18,6 +19,7 @@ export default function ResultSummary({
   errorCount,
   detail,
   previousBestScore,
+  children,
 }: ResultSummaryProps): ReactNode {
   const { t } = useTranslation("exercises");
   return (
@@ -36,6 +38,7 @@ export default function ResultSummary({
           </AppText>
         )}
       </View>
+      {children}
     </View>
   );
 }

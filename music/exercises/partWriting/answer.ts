@@ -5,6 +5,9 @@ import { formatPitch, parsePitch } from "../../theory/pitch";
 
 type StoredAnswer = Partial<Record<Voice, (string | null)[]>>;
 
+/** Narrower than `parsePitch`, to keep a stored note within what a staff can show. */
+const STORED_PITCH_PATTERN = /^[A-G](#{0,3}|b{0,3})(-[12]|\d)$/;
+
 /** Returns one voicing per slot, holding only the given note. */
 export function createEmptyAnswer(task: PartWritingTask): Voicing[] {
   return task.slots.map(({ givenNote }) =>
@@ -20,8 +23,12 @@ export function serializeAnswer(voicings: readonly Voicing[]): string {
   return JSON.stringify(Object.fromEntries(lines));
 }
 
+/** Throws a `SyntaxError` if `answer` is not in the stored form. */
 export function parseAnswer(answer: string, task: PartWritingTask): Voicing[] {
-  const lines = JSON.parse(answer) as StoredAnswer;
+  const lines: unknown = JSON.parse(answer);
+  if (!isStoredAnswer(lines)) {
+    throw new SyntaxError("answer is not an object of pitch name lists");
+  }
   return task.slots.map(({ position }) => {
     const notes = VOICES.flatMap((voice) => {
       const name = lines[voice]?.[position];
@@ -33,4 +40,14 @@ export function parseAnswer(answer: string, task: PartWritingTask): Voicing[] {
 
 export function isCompleteVoicing(voicing: Voicing): boolean {
   return VOICES.every((voice) => voicing[voice]);
+}
+
+function isStoredAnswer(value: unknown): value is StoredAnswer {
+  const isStoredPitch = (name: unknown): boolean =>
+    name === null || (typeof name === "string" && STORED_PITCH_PATTERN.test(name));
+  return (
+    typeof value === "object" &&
+    value !== null &&
+    Object.values(value).every((line) => Array.isArray(line) && line.every(isStoredPitch))
+  );
 }

@@ -1,8 +1,8 @@
 import { getExercise } from "@/test/factories/exercises";
 
 import { createEmptyAnswer } from "./answer";
-import { alterNote, createEntryState, deleteNote, enterNote, moveCaret } from "./entry";
-import { createTaskScore, findPitch } from "./taskScore";
+import { alterNote, createEntryState, deleteNote, enterNotes, moveCaret } from "./entry";
+import { createTaskScore, findPitch, readVoicings } from "./taskScore";
 import { createPartWritingTask } from "./variant";
 import { formatPitch } from "../../theory/pitch";
 
@@ -11,6 +11,10 @@ const FIRST_SOPRANO = { position: 0, voice: "soprano" };
 function startExercise(exerciseId = "voiceLeading-1") {
   const task = createPartWritingTask(getExercise(exerciseId).prompt, 0);
   return createEntryState(task, createTaskScore(task, createEmptyAnswer(task), "standard"));
+}
+
+function enterNote(state, midiNumber, order, source = "keys") {
+  return enterNotes(state, { source, midiNumbers: [midiNumber] }, order);
 }
 
 it.each([
@@ -47,4 +51,28 @@ it("deletes the note just entered and returns to it", () => {
   const initialState = startExercise();
 
   expect(deleteNote(enterNote(initialState, 72, "byChord"), "byChord")).toEqual(initialState);
+});
+
+it.each([
+  ["three notes over a given bass", "voiceLeading-1", [60, 64, 67], "G4 E4 C4 C3"],
+  ["four notes over a given bass", "voiceLeading-1", [36, 60, 64, 67], "G4 E4 C4 C3"],
+  ["a given bass and two notes", "voiceLeading-1", [48, 64, 67], "G4 E4 - C3"],
+  ["a given soprano and three notes", "voiceLeading-5", [55, 58, 62, 67], "G4 D4 Bb3 G3"],
+  ["five notes", "borrowedChords-5", [39, 51, 58, 63, 67], "G4 Eb4 Bb3 Eb2"],
+])("distributes %s", (_, exerciseId, midiNumbers, expectedChord) => {
+  const { task, score } = enterNotes(
+    startExercise(exerciseId),
+    { source: "midi", midiNumbers },
+    "byChord",
+  );
+
+  const pitches = Object.values(readVoicings(task, score)[0]);
+
+  expect(pitches.map((pitch) => (pitch ? formatPitch(pitch) : "-")).join(" ")).toBe(expectedChord);
+});
+
+it("moves a sung note to the octave of the voice", () => {
+  const { task, score } = enterNote(startExercise(), 48, "byVoice", "voice");
+
+  expect(formatPitch(findPitch(task, score, FIRST_SOPRANO))).toBe("C5");
 });

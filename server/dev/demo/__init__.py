@@ -2,6 +2,7 @@
 
 from sqlalchemy import func, select
 
+from dev.demo.attempts import create_attempts
 from dev.demo.people import DEMO_MARKER_CLASS_ID, create_people
 from dev.demo.scores import create_scores
 from tierce.config import Settings
@@ -18,6 +19,7 @@ async def load_demo_school(settings: Settings) -> None:
             return
         people = await create_people(session, settings)
         create_scores(session, people)
+        await create_attempts(session, people)
 
 
 async def refuse_real_school(database_url: str) -> None:

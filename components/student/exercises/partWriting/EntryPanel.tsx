@@ -4,19 +4,34 @@ import { useTranslation } from "react-i18next";
 import InputPanel from "@/components/editor/InputPanel";
 import KeyRow from "@/components/editor/KeyRow";
 import PanelKey from "@/components/editor/PanelKey";
-import PianoKeyboard from "@/components/editor/PianoKeyboard";
 import VoiceSelector from "@/components/editor/VoiceSelector";
+import InputModeSwitch from "@/components/input/InputModeSwitch";
+import NoteInputSurface from "@/components/input/NoteInputSurface";
+import { useExerciseNoteInput } from "@/hooks/exercises/useExerciseNoteInput";
 import type { PartWritingEntry } from "@/hooks/exercises/usePartWritingEntry";
+import { useRunnerLayout } from "@/hooks/exercises/useRunnerLayout";
+import type { NoteInputMode } from "@/hooks/input/useNoteInput";
 import { getItem } from "@/music/arrays";
 import { GLYPHS } from "@/music/engraving/glyphs";
 import { getAnchorMidiNumber } from "@/music/exercises/partWriting/entry";
 import { VOICE_RANGES, VOICES } from "@/music/harmony/voices";
+import type { Exercise } from "@/types/resources";
 
-type EntryPanelProps = { entry: PartWritingEntry };
+type EntryPanelProps = { entry: PartWritingEntry; inputModes: Exercise["inputModes"] };
 
-export default function EntryPanel({ entry }: EntryPanelProps): ReactNode {
-  const { t } = useTranslation("notation");
+export default function EntryPanel({ entry, inputModes }: EntryPanelProps): ReactNode {
+  const { t } = useTranslation(["notation", "exercises"]);
   const { task, caret } = entry.state;
+  const { pianoHeight } = useRunnerLayout();
+  const input = useExerciseNoteInput(inputModes, entry.enterNotes);
+
+  function selectMode(mode: NoteInputMode): void {
+    input.setMode(mode);
+    if (mode === "voice") {
+      entry.setOrder("byVoice");
+    }
+  }
+
   return (
     <InputPanel>
       <KeyRow>
@@ -25,8 +40,23 @@ export default function EntryPanel({ entry }: EntryPanelProps): ReactNode {
           lockedIndex={task.givenVoice && VOICES.indexOf(task.givenVoice.voice)}
           onSelect={(index) => entry.moveCaret({ voice: getItem(VOICES, index) })}
         />
+        <InputModeSwitch input={{ ...input, setMode: selectMode }} />
       </KeyRow>
       <KeyRow>
+        {input.isMicrophoneMode && (
+          <>
+            <PanelKey
+              label={t("exercises:runner.octaveDown")}
+              symbol="arrow-down"
+              onPress={() => entry.shiftOctave(-1)}
+            />
+            <PanelKey
+              label={t("exercises:runner.octaveUp")}
+              symbol="arrow-up"
+              onPress={() => entry.shiftOctave(1)}
+            />
+          </>
+        )}
         <PanelKey
           label={t("flat")}
           symbol={[GLYPHS.accidentalFlat]}
@@ -66,10 +96,12 @@ export default function EntryPanel({ entry }: EntryPanelProps): ReactNode {
         />
         <PanelKey label={t("delete")} symbol="backspace-outline" onPress={entry.deleteNote} />
       </KeyRow>
-      <PianoKeyboard
+      <NoteInputSurface
+        input={input}
+        spellingKey={task.key}
         anchorMidiNumber={getAnchorMidiNumber(entry.state)}
         range={VOICE_RANGES[caret.voice]}
-        onKeyPress={entry.enterNote}
+        height={pianoHeight}
       />
     </InputPanel>
   );

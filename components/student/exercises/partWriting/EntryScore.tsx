@@ -4,6 +4,7 @@ import Caret from "@/components/editor/Caret";
 import ScoreView from "@/components/score/ScoreView";
 import { type ColorName, VOICE_COLORS } from "@/constants/colors";
 import type { PartWritingEntry } from "@/hooks/exercises/usePartWritingEntry";
+import { useRunnerLayout } from "@/hooks/exercises/useRunnerLayout";
 import { getItem } from "@/music/arrays";
 import { findNearestEvent } from "@/music/engraving/hitTesting";
 import type { Point } from "@/music/engraving/shapes";
@@ -14,14 +15,19 @@ import {
   getVoice,
 } from "@/music/exercises/partWriting/taskScore";
 import { VOICES } from "@/music/harmony/voices";
-import type { VoiceAddress } from "@/music/score/model";
+import type { ScoreTime, VoiceAddress } from "@/music/score/model";
 
-const STAFF_SPACE = 9;
+import PassageHighlight from "../PassageHighlight";
 
-type EntryScoreProps = { entry: PartWritingEntry; header: ReactElement };
+type EntryScoreProps = {
+  entry: PartWritingEntry;
+  cursor: ScoreTime | undefined;
+  header: ReactElement;
+};
 
 /** The grand staff being filled in: the given voice in ink, the student's voices in colour. */
-export default function EntryScore({ entry, header }: EntryScoreProps): ReactNode {
+export default function EntryScore({ entry, cursor, header }: EntryScoreProps): ReactNode {
+  const { staffSpace } = useRunnerLayout();
   const { task, score, caret } = entry.state;
   const givenVoice = task.givenVoice?.voice;
   const caretPosition = getScorePosition(task, caret);
@@ -43,17 +49,20 @@ export default function EntryScore({ entry, header }: EntryScoreProps): ReactNod
   return (
     <ScoreView
       score={score}
-      staffSpace={STAFF_SPACE}
+      staffSpace={staffSpace}
       focus={caretPosition}
       header={header}
       getVoiceColor={getVoiceColor}
       renderUnderlay={(system) => (
-        <Caret
-          system={system}
-          position={caretPosition}
-          voiceNumber={caretVoiceIndex + 1}
-          color={getItem(VOICE_COLORS, caretVoiceIndex)}
-        />
+        <>
+          <PassageHighlight system={system} start={cursor} color="info" />
+          <Caret
+            system={system}
+            position={caretPosition}
+            voiceNumber={caretVoiceIndex + 1}
+            color={getItem(VOICE_COLORS, caretVoiceIndex)}
+          />
+        </>
       )}
       onTap={moveCaretToPoint}
     />

@@ -1,62 +1,47 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import AppText from "@/components/common/AppText";
-import SegmentedControl from "@/components/common/SegmentedControl";
-import { SPACING } from "@/constants/theme";
+import Button from "@/components/common/Button";
 import type { PartWritingEntry } from "@/hooks/exercises/usePartWritingEntry";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useRunnerLayout } from "@/hooks/exercises/useRunnerLayout";
+import type { ScorePlayback } from "@/hooks/playback/useScorePlayback";
 import { useLocale } from "@/hooks/useLocale";
-import { type EntryOrder, findCaretPitch } from "@/music/exercises/partWriting/entry";
+import { findCaretPitch } from "@/music/exercises/partWriting/entry";
 import { formatPitchName } from "@/music/theory/noteNames";
 
-const ENTRY_ORDERS: readonly EntryOrder[] = ["byChord", "byVoice"];
+import PlayButton from "../PlayButton";
+import RunnerStatus from "../RunnerStatus";
 
-type EntryStatusProps = { entry: PartWritingEntry };
+type EntryStatusProps = { entry: PartWritingEntry; playback: ScorePlayback };
 
-/** Says where the caret is, and chooses where it goes next. */
-export default function EntryStatus({ entry }: EntryStatusProps): ReactNode {
+/** Says where the caret is, chooses where it goes next, and plays the answer. */
+export default function EntryStatus({ entry, playback }: EntryStatusProps): ReactNode {
   const { t } = useTranslation(["exercises", "notation"]);
   const { noteNaming } = useLocale();
-  const { task, caret } = entry.state;
+  const { isShort } = useRunnerLayout();
+  const { task, score, caret } = entry.state;
   const pitch = findCaretPitch(entry.state);
-  const chordText = t("runner.chordPosition", {
-    number: caret.position + 1,
-    total: task.slots.length,
-  });
   const voiceName = t(`notation:voices.${caret.voice}`);
-  const noteText = pitch ? `${voiceName} · ${formatPitchName(pitch, noteNaming)}` : voiceName;
-  useAnnouncement(`${noteText}, ${chordText}`);
+  const isByChord = entry.order === "byChord";
 
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
-        <AppText variant="label" isCompact>
-          {chordText}
-        </AppText>
-        <AppText variant="caption" color="textMuted" isCompact>
-          {noteText}
-        </AppText>
-      </View>
-      <SegmentedControl
-        label={t("runner.entryOrder")}
-        options={ENTRY_ORDERS.map((order) => ({ value: order, label: t(`runner.${order}`) }))}
-        value={entry.order}
-        onChange={entry.setOrder}
+    <RunnerStatus
+      position={t("runner.chordPosition", { number: caret.position + 1, total: task.slots.length })}
+      detail={pitch ? `${voiceName} · ${formatPitchName(pitch, noteNaming)}` : voiceName}
+    >
+      <Button
+        label={t(`runner.${entry.order}`)}
+        icon={isByChord ? "swap-vertical" : "swap-horizontal"}
+        variant="outline"
+        isCompact
+        onPress={() => entry.setOrder(isByChord ? "byVoice" : "byChord")}
       />
-    </View>
+      <PlayButton
+        label={t("play")}
+        player={playback}
+        isIconOnly={isShort}
+        onPlay={() => playback.playScore(score)}
+      />
+    </RunnerStatus>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
-    paddingVertical: 6,
-  },
-  text: { flex: 1 },
-});

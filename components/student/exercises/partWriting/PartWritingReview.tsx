@@ -1,101 +1,117 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import CardList from "@/components/common/CardList";
 import MarkOverlay from "@/components/harmony/MarkOverlay";
 import MarkUnderlay from "@/components/harmony/MarkUnderlay";
-import RuleCard from "@/components/harmony/RuleCard";
 import { findMarkColor, type ScoreMark } from "@/components/harmony/scoreMark";
 import StaticScore from "@/components/score/StaticScore";
 import { SPACING } from "@/constants/theme";
+import { useScorePlayback } from "@/hooks/playback/useScorePlayback";
 import { useLocale } from "@/hooks/useLocale";
 import { getItem } from "@/music/arrays";
-import { parseAnswer } from "@/music/exercises/partWriting/answer";
-import { gradePartWriting } from "@/music/exercises/partWriting/grading";
+import { listFindings } from "@/music/exercises/partWriting/findings";
 import { createTaskScore, getScorePosition } from "@/music/exercises/partWriting/taskScore";
-import { createPartWritingTask } from "@/music/exercises/partWriting/variant";
-import type { PartWritingTask } from "@/music/harmony/task";
-import { isAdvice, type Violation } from "@/music/harmony/violation";
-import type { AttemptCreate, PartWritingPrompt } from "@/types/resources";
+import type { GradedPartWriting } from "@/music/exercises/regradeAttempt";
+import { isAdvice } from "@/music/harmony/violation";
 
+import PassageHighlight from "../PassageHighlight";
+import PlayButton from "../PlayButton";
 import ResultSummary from "../ResultSummary";
+import ShowMoreButton, { INITIAL_CARD_COUNT } from "../ShowMoreButton";
+import FixSheet from "./FixSheet";
+import PartWritingFinding from "./PartWritingFinding";
 import PassedRules from "./PassedRules";
 
 const STAFF_SPACE = 8;
 
 type PartWritingReviewProps = {
-  prompt: PartWritingPrompt;
-  attempt: Pick<AttemptCreate, "seed" | "answer">;
-  previousBestScore?: number;
+  graded: GradedPartWriting;
+  previousBestScore: number | undefined;
+  onFixShown: (() => void) | undefined;
 };
 
-/** Regrades a stored answer and shows it with each error drawn on its notes. */
+/** A graded answer with each error drawn on its notes. */
 export default function PartWritingReview({
-  prompt,
-  attempt,
+  graded,
   previousBestScore,
+  onFixShown,
 }: PartWritingReviewProps): ReactNode {
-  const { t } = useTranslation(["exercises", "notation"]);
+  const { t } = useTranslation("exercises");
   const { figureConvention } = useLocale();
-  const task = createPartWritingTask(prompt, attempt.seed);
-  const voicings = parseAnswer(attempt.answer, task);
-  const result = gradePartWriting(task, voicings);
-  const violations = [...result.errors, ...result.advice];
-  const marks = violations.map((violation, index) => createMark(task, violation, index + 1));
+  const playback = useScorePlayback();
+  const [cardCount, setCardCount] = useState(INITIAL_CARD_COUNT);
+  const [isFixVisible, setIsFixVisible] = useState(false);
+  const { task, voicings } = graded;
+  const score = createTaskScore(task, voicings, figureConvention);
+  const findings = listFindings(graded);
+  const marks = findings.map(({ violation, addresses }, index): ScoreMark => ({
+    number: index + 1,
+    tone: isAdvice(violation) ? "warning" : "danger",
+    positions: addresses.map((address) => getScorePosition(task, address)),
+  }));
+  const listedMarks = marks.slice(0, cardCount);
 
-  function formatLocation({ position }: Violation): string {
-    const { beatIndex, beatCount } = getItem(task.slots, position);
-    return t("notation:barAndBeat", {
-      bar: Math.floor(position / beatCount) + 1,
-      beat: beatIndex + 1,
-    });
+  function showFix(): void {
+    setIsFixVisible(true);
+    onFixShown?.();
   }
 
   return (
     <>
       <CardList>
         <ResultSummary
-          score={result.score}
-          errorCount={result.errors.length}
-          detail={t("result.correctChords", {
-            count: result.correctSlotCount,
+          score={graded.score}
+          errorCount={graded.errors.length}
+          detail={t("partWriting.correctItems", {
+            count: graded.correctSlotCount,
             total: task.slots.length,
           })}
           previousBestScore={previousBestScore}
-        />
+        >
+          <PlayButton
+            label={t("play")}
+            player={playback}
+            isIconOnly
+            onPlay={() => playback.playScore(score)}
+          />
+        </ResultSummary>
         <View style={styles.score}>
           <StaticScore
-            score={createTaskScore(task, voicings, figureConvention)}
+            score={score}
             staffSpace={STAFF_SPACE}
             getEventColor={(position) => findMarkColor(marks, position)}
-            renderUnderlay={(system) => <MarkUnderlay system={system} marks={marks} />}
-            renderOverlay={(system) => <MarkOverlay system={system} marks={marks} />}
+            renderUnderlay={(system) => (
+              <>
+                <MarkUnderlay system={system} marks={listedMarks} />
+                <PassageHighlight system={system} start={playback.cursor} color="info" />
+              </>
+            )}
+            renderOverlay={(system) => <MarkOverlay system={system} marks={listedMarks} />}
           />
         </View>
       </CardList>
-      {violations.map((violation, index) => (
-        <RuleCard
-          key={index}
-          violation={violation}
-          mark={getItem(marks, index)}
-          location={formatLocation(violation)}
+      {listedMarks.map((mark, index) => (
+        <PartWritingFinding
+          key={mark.number}
+          task={task}
+          score={score}
+          finding={getItem(findings, index)}
+          mark={mark}
+          onShowFix={showFix}
         />
       ))}
-      <PassedRules report={result} />
+      <ShowMoreButton
+        hiddenCount={marks.length - cardCount}
+        onPress={() => setCardCount(marks.length)}
+      />
+      <PassedRules report={graded} />
+      {isFixVisible && (
+        <FixSheet task={task} answer={voicings} onClose={() => setIsFixVisible(false)} />
+      )}
     </>
   );
-}
-
-function createMark(task: PartWritingTask, violation: Violation, number: number): ScoreMark {
-  const { notes, voices, position } = violation;
-  // A missing note is marked where it should have been.
-  const addresses = notes.length > 0 ? notes : voices.map((voice) => ({ position, voice }));
-  return {
-    number,
-    tone: isAdvice(violation) ? "warning" : "danger",
-    positions: addresses.map((address) => getScorePosition(task, address)),
-  };
 }
 
 const styles = StyleSheet.create({ score: { padding: SPACING.sm } });

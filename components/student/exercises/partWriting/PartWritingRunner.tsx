@@ -1,80 +1,58 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import ConfirmDialog from "@/components/common/ConfirmDialog";
-import type { ExerciseAttempt, GradedAnswer } from "@/hooks/exercises/useExerciseAttempt";
 import { usePartWritingEntry } from "@/hooks/exercises/usePartWritingEntry";
+import { useScorePlayback } from "@/hooks/playback/useScorePlayback";
 import { useLocale } from "@/hooks/useLocale";
 import { isCompleteVoicing, serializeAnswer } from "@/music/exercises/partWriting/answer";
-import { gradePartWriting } from "@/music/exercises/partWriting/grading";
-import { createPartWritingTask } from "@/music/exercises/partWriting/variant";
-import type { Exercise, PartWritingPrompt } from "@/types/resources";
-import { describeViolation } from "@/utils/violationText";
+import type { GradedPartWriting } from "@/music/exercises/regradeAttempt";
 
-import ProgressSegments from "../ProgressSegments";
-import RunnerHeader from "../RunnerHeader";
+import RunnerFrame, { type RunnerProps } from "../RunnerFrame";
+import TaskPrompt from "../TaskPrompt";
 import EntryPanel from "./EntryPanel";
 import EntryScore from "./EntryScore";
 import EntryStatus from "./EntryStatus";
-import TaskPrompt from "./TaskPrompt";
-
-type PartWritingRunnerProps = {
-  exercise: Exercise;
-  prompt: PartWritingPrompt;
-  attempt: ExerciseAttempt;
-  onSubmit: (graded: GradedAnswer) => void;
-  onClose: () => void;
-};
+import VocabularyButton from "./VocabularyButton";
 
 export default function PartWritingRunner({
   exercise,
-  prompt,
-  attempt,
+  initialState,
+  onAnswerChange,
   onSubmit,
   onClose,
-}: PartWritingRunnerProps): ReactNode {
+}: RunnerProps<GradedPartWriting>): ReactNode {
   const { t } = useTranslation("exercises");
-  const { t: translateHarmony } = useTranslation("harmony");
-  const { language, noteNaming } = useLocale();
-  const task = createPartWritingTask(prompt, attempt.seed);
-  const entry = usePartWritingEntry(task, attempt.initialAnswer, attempt.saveDraft);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const completedFlags = entry.voicings.map(isCompleteVoicing);
-  const incompleteCount = completedFlags.filter((isCompleted) => !isCompleted).length;
-
-  function submitAnswer(): void {
-    const result = gradePartWriting(task, entry.voicings);
-    const errors = result.errors.map((violation) => ({
-      position: violation.position,
-      rule: violation.rule,
-      message: describeViolation(violation, translateHarmony, noteNaming),
-    }));
-    setIsConfirming(false);
-    onSubmit({ answer: serializeAnswer(entry.voicings), score: result.score, errors });
-  }
+  const { language } = useLocale();
+  const entry = usePartWritingEntry(initialState, onAnswerChange);
+  const playback = useScorePlayback();
+  const { task, caret } = entry.state;
 
   return (
-    <>
-      <RunnerHeader
-        exercise={exercise}
-        onClose={onClose}
-        onSubmit={incompleteCount > 0 ? () => setIsConfirming(true) : submitAnswer}
-      />
-      <ProgressSegments completedFlags={completedFlags} currentIndex={entry.state.caret.position} />
+    <RunnerFrame
+      exercise={exercise}
+      kind="partWriting"
+      completedFlags={entry.voicings.map(isCompleteVoicing)}
+      currentIndex={caret.position}
+      panel={
+        <>
+          <EntryStatus entry={entry} playback={playback} />
+          <EntryPanel entry={entry} inputModes={exercise.inputModes} />
+        </>
+      }
+      onSubmit={() => onSubmit(serializeAnswer(entry.voicings))}
+      onClose={onClose}
+    >
       <EntryScore
         entry={entry}
-        header={<TaskPrompt prompt={prompt} instructions={exercise.instructions[language]} />}
+        cursor={playback.cursor}
+        header={
+          <TaskPrompt
+            task={t(`tasks.${initialState.promptType}`)}
+            instructions={exercise.instructions[language]}
+            action={task.isOpen && <VocabularyButton task={task} />}
+          />
+        }
       />
-      <EntryStatus entry={entry} />
-      <EntryPanel entry={entry} />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={t("runner.incompleteTitle", { count: incompleteCount })}
-        message={t("runner.incompleteHint")}
-        confirmLabel={t("runner.submitAnyway")}
-        onConfirm={submitAnswer}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    </RunnerFrame>
   );
 }
