@@ -1,4 +1,4 @@
-import { FIGURE_CONVENTION_FIELD } from "./extensions";
+import { FIGURE_CONVENTION_FIELD, SOFTWARE_NAME } from "./extensions";
 import type { MeasureContext } from "./write/context";
 import { computeTicksPerDivision } from "./write/divisions";
 import { writeMeasure } from "./write/measure";
@@ -80,7 +80,7 @@ function writeHeader(score: Score, includesEngraving: boolean): string {
   return [
     `<work><work-title>${escapeMarkup(title)}</work-title></work>`,
     `<identification>${creator}`,
-    `<encoding><software>Tierce</software>${supports.join("")}</encoding>`,
+    `<encoding><software>${SOFTWARE_NAME}</software>${supports.join("")}</encoding>`,
     "<miscellaneous>",
     `<miscellaneous-field name="${FIGURE_CONVENTION_FIELD}">${figureConvention}</miscellaneous-field>`,
     "</miscellaneous>",

@@ -1,6 +1,9 @@
 // How an export records what MusicXML has no element for. Other programs ignore all of it.
 
-/** A `<miscellaneous-field>`. Its presence marks a native file, which is read without clean-up. */
+/** A file whose only `<software>` is this one is native, and is read without clean-up. */
+export const SOFTWARE_NAME = "Tierce";
+
+/** The name of a `<miscellaneous-field>`. */
 export const FIGURE_CONVENTION_FIELD = "tierce-figure-convention";
 
 /** Targets of processing instructions. */

@@ -1,4 +1,4 @@
-import { FIGURE_CONVENTION_FIELD } from "./extensions";
+import { FIGURE_CONVENTION_FIELD, SOFTWARE_NAME } from "./extensions";
 import { checkScoreSize, ImportError } from "./importError";
 import { type Omission, OMISSIONS } from "./omissions";
 import { buildMeasures } from "./read/buildMeasures";
@@ -22,7 +22,9 @@ export function importMusicXml(text: string): ImportResult {
   const conventionField = findChild(identification, "miscellaneous")?.children.find(
     ({ attributes }) => attributes.name === FIGURE_CONVENTION_FIELD,
   );
-  const context: ImportContext = { isNative: conventionField !== undefined, omissions: new Set() };
+  const software = listChildren(findChild(identification, "encoding"), "software");
+  const isNative = software.length === 1 && software[0]?.text === SOFTWARE_NAME;
+  const context: ImportContext = { isNative, omissions: new Set() };
   const parts = readParts(root, context);
   const composer = readComposer(root, context);
   const score: Score = {

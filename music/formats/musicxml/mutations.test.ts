@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { arbitraryScore } from "@/test/factories/arbitraryScores";
 
 import { exportMusicXml } from "./exportMusicXml";
-import { FIGURE_CONVENTION_FIELD } from "./extensions";
+import { SOFTWARE_NAME } from "./extensions";
 import { ImportError } from "./importError";
 import { importMusicXml } from "./importMusicXml";
 import { exportMidi } from "../midi/exportMidi";
@@ -46,7 +46,7 @@ it("refuses a mutated file, or imports a score that engraves and exports", () =>
   fc.assert(
     fc.property(arbitraryScore, fc.boolean(), mutations, (original, isNative, changes) => {
       const nativeXml = exportMusicXml(original, { includesEngraving: true });
-      const xml = isNative ? nativeXml : nativeXml.replace(FIGURE_CONVENTION_FIELD, "other");
+      const xml = isNative ? nativeXml : nativeXml.replace(SOFTWARE_NAME, "other");
       const score = importUnlessRefused(changes.reduce(applyMutation, xml));
       fc.pre(score !== undefined);
 

@@ -37,7 +37,8 @@ export function parseXml(text: string): XmlElement {
   parser.on("error", () => {
     throw new ImportError("malformedXml", { lineNumber: parser.line });
   });
-  parser.write(text).close();
+  // Much of a typical file is indentation, and a regular expression skips it faster.
+  parser.write(text.replace(/\n[ \t]+</g, "\n<")).close();
   return document;
 }
 
