@@ -6,7 +6,7 @@ export const scoreFiles = {
   refusedTitle: "File not imported",
   chooseAnotherFile: "Choose another file",
   omissionsTitle: "Before you import",
-  omissionsHint: "Tierce will leave out the following. Your file stays as it is.",
+  omissionsHint: "Tierce will leave out the following. Your original file is not changed.",
   confirmImport: "Import the score",
   refusals: {
     fileTooLarge:
