@@ -1,24 +1,35 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
-type KeyRowProps = { children: ReactNode };
+/** The narrowest window in which eight keys fit. */
+const FULL_ROW_WINDOW_WIDTH = 389;
+
+type KeyRowProps = {
+  children: ReactNode;
+  /** The last key, which stays in view while the others scroll. */
+  pinnedKey?: ReactNode;
+};
 
 /** A row of keys that share its width, and that scrolls on a narrow phone instead of shrinking. */
-export default function KeyRow({ children }: KeyRowProps): ReactNode {
+export default function KeyRow({ children, pinnedKey }: KeyRowProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < FULL_ROW_WINDOW_WIDTH;
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.row}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+        {!isNarrow && pinnedKey}
+      </ScrollView>
+      {isNarrow && pinnedKey && <View>{pinnedKey}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0 },
+  row: { flexDirection: "row", gap: 3 },
   content: { flexGrow: 1, gap: 3 },
 });

@@ -50,6 +50,7 @@ export default function SystemList({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={systems}
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => <SystemView {...decorations} plan={item} width={width} />}

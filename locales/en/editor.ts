@@ -178,6 +178,8 @@ export const editor = {
   },
   refusals: {
     insideTuplet: "This cannot start inside a tuplet.",
+    irregularRhythm:
+      "An imported bar has an incomplete tuplet. Select the whole bar and delete its notes first.",
     lastMeasure: "A score needs at least one bar.",
     lastStaff: "A score needs at least one staff.",
     noNextNote: "A tie joins two notes of the same pitch.",

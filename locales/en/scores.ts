@@ -31,7 +31,7 @@ export const scores = {
     "This score was edited on two devices. This is the older version: keep it or delete it.",
   template: "Layout",
   templates: {
-    fourPart: "Four-part, two staves",
+    fourPart: "Four-part, 2 staves",
     openScore: "Open score",
     piano: "Piano",
     melody: "Melody",

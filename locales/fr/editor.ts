@@ -51,7 +51,7 @@ export const editor: Translation<typeof en.editor> = {
     paste: "Coller",
     repeatEnd: "Fin de reprise",
     repeatStart: "Début de reprise",
-    respell: "Enharm.",
+    respell: "Enh.",
     rest: "Silence",
     select: "Sélect.",
     slur: "Liaison d’expression",
@@ -182,6 +182,8 @@ export const editor: Translation<typeof en.editor> = {
   },
   refusals: {
     insideTuplet: "Impossible de commencer au milieu d’un triolet ou d’un autre groupe irrégulier.",
+    irregularRhythm:
+      "Une mesure importée contient un groupe irrégulier incomplet. Sélectionnez-la et effacez d’abord ses notes.",
     lastMeasure: "Une partition garde au moins une mesure.",
     lastStaff: "Une partition garde au moins une portée.",
     noNextNote: "Une tenue relie deux notes de même hauteur.",

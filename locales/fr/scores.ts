@@ -14,7 +14,7 @@ export const scores: Translation<typeof en.scores> = {
   closeSearch: "Fermer la recherche",
   searchLabel: "Rechercher par titre",
   count_one: "{{count}} partition",
-  count_other: "{{count}} partitions · récentes d’abord",
+  count_other: "{{count}} partitions",
   empty: "Aucune partition – créez la première",
   emptyHint: "Écrivez un choral, une mélodie ou un quatuor, ou importez un fichier MusicXML.",
   noMatch: "Aucune partition ne porte ce titre",
@@ -32,7 +32,7 @@ export const scores: Translation<typeof en.scores> = {
   conflictCopy: "Copie antérieure",
   conflictHint:
     "Cette partition a été modifiée sur deux appareils. Voici la version la plus ancienne : gardez-la ou supprimez-la.",
-  template: "Formation",
+  template: "Modèle",
   templates: {
     fourPart: "Chœur, 2 portées",
     openScore: "Chœur, 4 portées",

@@ -64,7 +64,7 @@ const noteCommands = fc.oneof(
   ),
   tuplets.map((tuplet) => bindEdit(insertTuplet, tuplet)),
   fc.nat(3).map((index) => bindEdit(selectVoice, index)),
-  fc.tuple(fc.nat(2), fc.nat(3)).map((time) => moveTo(...time)),
+  fc.tuple(fc.constantFrom(0, 1, 2, Infinity), fc.nat(3)).map((time) => moveTo(...time)),
 );
 
 const structureCommands = fc

@@ -13,7 +13,7 @@ import {
 } from "./editorSession";
 import { toggleRange } from "./editorState";
 import { deleteSelection, insertTuplet } from "./noteEntry";
-import { moveBySteps, respellNote } from "./pitchEdits";
+import { moveBySteps, respellNote, setAlter } from "./pitchEdits";
 import { toggleSlur, transposeSelection } from "./range";
 import { selectVoice } from "./voiceChoice";
 import { TICKS_PER_QUARTER } from "../score/duration";
@@ -75,6 +75,14 @@ it.each([
     "C4/2 E4 F4",
     [...FIRST_THREE_BEATS, copySelection, moveTo(0, 3), pasteSelection],
     "C4/2 E4 C4~ | C4 E4 r/2",
+  ],
+  ["respells a sharp with the flat key", "F#4/1", [moveTo(0, 0), bindEdit(setAlter, -1)], "Gb4/1"],
+  ["flattens a natural", "F4/1", [moveTo(0, 0), bindEdit(setAlter, -1)], "Fb4/1"],
+  [
+    "pastes after the last note",
+    "r/1",
+    [selectValue("whole"), C4, copySelection, pasteSelection],
+    "C4/1 | C4/1",
   ],
 ])("%s", (_, voice, commands, expectedVoice) => {
   const { score } = runCommands(createScore([[voice]]), ...commands);

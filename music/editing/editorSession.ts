@@ -112,7 +112,9 @@ export const copySelection: EditorCommand = (session) => {
 };
 
 export const pasteSelection: EditorCommand = (session) =>
-  createEditCommand((state) => pasteClipboard(state, session.clipboard))(session);
+  session.clipboard.length === 0
+    ? session
+    : createEditCommand((state) => pasteClipboard(state, session.clipboard))(session);
 
 export const undoEdit: EditorCommand = (session) => ({
   ...session,

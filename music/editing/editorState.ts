@@ -1,5 +1,6 @@
 // The caret and the selection. They are part of each undo step, so undo shows what it restores.
 import { getItem } from "../arrays";
+import { insertMeasures } from "./measures";
 import { listOnsets } from "./rhythm";
 import { listVoiceOffsets } from "./voices";
 import type { Ticks } from "../score/duration";
@@ -54,13 +55,31 @@ export function snapPosition(
   return { ...address, measureIndex, offset };
 }
 
-export function isCaretAtEnd({ score, caret }: EditorState): boolean {
+function isCaretAtEnd({ score, caret }: EditorState): boolean {
   return caret.offset === getItem(score.measures, caret.measureIndex).ticks;
 }
 
 /** Returns where to write, since analysis can leave the caret in the middle of a held note. */
 export function snapCaret(state: EditorState): ScorePosition {
   return isCaretAtEnd(state) ? state.caret : snapPosition(state.score, state.caret);
+}
+
+/** Turns the end of a measure into the start of the next one, if there is one. */
+export function wrapPosition(score: Score, position: ScorePosition): ScorePosition {
+  const { measureIndex, offset } = position;
+  const isAtBarline = offset === getItem(score.measures, measureIndex).ticks;
+  return isAtBarline && measureIndex + 1 < score.measures.length
+    ? { ...position, measureIndex: measureIndex + 1, offset: 0 }
+    : position;
+}
+
+/** Adds a measure if the caret is after the last event of the score. */
+export function extendToCaret(state: EditorState): EditorState {
+  const { score } = state;
+  const extendedScore = isCaretAtEnd(state)
+    ? insertMeasures(score, score.measures.length, 1)
+    : score;
+  return { score: extendedScore, caret: wrapPosition(extendedScore, snapCaret(state)) };
 }
 
 /** Moves the caret and selects the note there: by default the highest of a chord. */

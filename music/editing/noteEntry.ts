@@ -1,17 +1,16 @@
 import { getItem } from "../arrays";
 import {
   type EditorState,
+  extendToCaret,
   findSelectedEvent,
-  isCaretAtEnd,
   placeCaret,
-  snapCaret,
   stepCaret,
+  wrapPosition,
 } from "./editorState";
-import { insertMeasures } from "./measures";
 import { addPitches, removeSelectedPitch, requireSelection } from "./pitchEdits";
 import { clearRange } from "./range";
 import { EditRefusedError } from "./refusal";
-import { createRests, findGroup, isRest } from "./rhythm";
+import { createRests, type EventGroup, findGroup, isRest } from "./rhythm";
 import { findNote, removeDanglingTies } from "./ties";
 import { updateEvent, updateVoice } from "./updateScore";
 import { findAdjacentPosition, getVoiceEvents, mergeRests } from "./voices";
@@ -20,24 +19,6 @@ import { createDuration, type Duration, type Tuplet } from "../score/duration";
 import { createEvent, findEvent, isSamePosition } from "../score/events";
 import type { Score, ScorePosition } from "../score/model";
 import type { Pitch } from "../theory/pitch";
-
-/** Turns the end of a measure into the start of the next one, if there is one. */
-function wrapPosition(score: Score, position: ScorePosition): ScorePosition {
-  const { measureIndex, offset } = position;
-  const isAtBarline = offset === getItem(score.measures, measureIndex).ticks;
-  return isAtBarline && measureIndex + 1 < score.measures.length
-    ? { ...position, measureIndex: measureIndex + 1, offset: 0 }
-    : position;
-}
-
-/** Adds a measure if the caret is after the last event of the score. */
-function extendToCaret(state: EditorState): EditorState {
-  const { score } = state;
-  const extendedScore = isCaretAtEnd(state)
-    ? insertMeasures(score, score.measures.length, 1)
-    : score;
-  return { score: extendedScore, caret: wrapPosition(extendedScore, snapCaret(state)) };
-}
 
 /** Writes a note, a chord or, without `pitches`, a rest, and moves the caret after it. */
 export function enterEvent(
@@ -118,7 +99,7 @@ export function deleteSelection(state: EditorState): EditorState {
   return placeCaret({ score, caret: position }, {});
 }
 
-function findEmptyTuplet(score: Score, position: ScorePosition): ReturnType<typeof findGroup> {
+function findEmptyTuplet(score: Score, position: ScorePosition): EventGroup | undefined {
   const events = getVoiceEvents(getItem(score.measures, position.measureIndex), position);
   const group = findGroup(events, position.offset);
   return group?.isTuplet && group.events.every(isRest) ? group : undefined;

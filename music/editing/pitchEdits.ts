@@ -90,8 +90,14 @@ export function removeSelectedPitch(state: EditorState): EditorState {
   return replaceSelectedPitch(state, () => []);
 }
 
+/** A flat on F sharp respells it as G flat, and the reverse; any other accidental alters the note. */
 export function setAlter(state: EditorState, alter: number): EditorState {
-  return replaceSelectedPitch(state, (pitch) => [{ ...pitch, alter }]);
+  return replaceSelectedPitch(state, (pitch) => {
+    const enharmonic = transposePitch(pitch, { steps: -alter, semitones: 0 });
+    const isRespelling =
+      pitch.alter === -alter && Math.abs(alter) === 1 && enharmonic.alter === alter;
+    return [isRespelling ? enharmonic : { ...pitch, alter }];
+  });
 }
 
 export function shiftAlter(state: EditorState, semitones: number): EditorState {

@@ -1,6 +1,6 @@
 // A range covers the time and the voices between its anchor and the caret, both included.
 import { getItem } from "../arrays";
-import { type EditorState, placeCaret, snapCaret, snapPosition } from "./editorState";
+import { type EditorState, extendToCaret, placeCaret, snapPosition } from "./editorState";
 import { normalizeChord, normalizePitch } from "./pitchEdits";
 import { EditRefusedError } from "./refusal";
 import { createRests, findGroup, isRest, listOnsets, sliceEvents, spliceEvents } from "./rhythm";
@@ -201,8 +201,7 @@ export function copyRange(state: EditorState): Clipboard {
 
 /** Pastes one voice into the caret's voice, or several into the staves from the caret's. */
 export function pasteClipboard(state: EditorState, clipboard: Clipboard): EditorState {
-  const { score } = state;
-  const caret = snapCaret(state);
+  const { score, caret } = extendToCaret(state);
   const staffCount = getStaffCount(score);
   const copiedStaffCount = (clipboard.at(-1)?.staffIndex ?? 0) + 1;
   const firstStaffIndex = Math.max(0, Math.min(caret.staffIndex, staffCount - copiedStaffCount));

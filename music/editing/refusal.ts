@@ -1,5 +1,6 @@
-export type RefusalReason =
+type RefusalReason =
   | "insideTuplet"
+  | "irregularRhythm"
   | "lastMeasure"
   | "lastStaff"
   | "noNextNote"

@@ -56,16 +56,13 @@ export function findGroup(events: readonly ScoreEvent[], offset: Ticks): EventGr
   return listGroups(events).find((group) => offset < group.end);
 }
 
-/** An imported, incomplete tuplet can leave a length that no note value has. */
-function createIrregularDuration(ticks: Ticks): Duration {
-  return { ticks, value: "1024th", dotCount: 0 };
-}
-
 function splitIntoDurations(ticks: Ticks): Duration[] {
   const duration =
-    findPlainDuration(ticks) ??
-    UNDOTTED_DURATIONS.find((candidate) => candidate.ticks <= ticks) ??
-    createIrregularDuration(ticks);
+    findPlainDuration(ticks) ?? UNDOTTED_DURATIONS.find((candidate) => candidate.ticks <= ticks);
+  if (!duration) {
+    // An imported, incomplete tuplet can leave a length that no note values add up to.
+    throw new EditRefusedError("irregularRhythm");
+  }
   const remainder = ticks - duration.ticks;
   return remainder > 0 ? [duration, ...splitIntoDurations(remainder)] : [duration];
 }

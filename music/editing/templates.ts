@@ -23,7 +23,7 @@ type PartId = { [Id in TemplateId]: keyof (typeof TEMPLATE_PARTS)[Id] }[Template
 
 export const TEMPLATE_IDS = Object.keys(TEMPLATE_PARTS) as TemplateId[];
 
-export interface TemplateOptions extends Pick<Score, "title" | "figureConvention"> {
+interface TemplateOptions extends Pick<Score, "title" | "figureConvention"> {
   readonly templateId: TemplateId;
   readonly key: Key;
   readonly timeSignature: TimeSignature;

@@ -8,7 +8,7 @@ import { compareVoices, findChoralVoices } from "../score/choralVoices";
 import { isSamePosition } from "../score/events";
 import type { Score, ScorePosition, ScoreTime, VoiceAddress } from "../score/model";
 
-export interface VoiceChoice {
+interface VoiceChoice {
   readonly voices: readonly VoiceAddress[];
   readonly selectedIndex: number;
   readonly isChoral: boolean;

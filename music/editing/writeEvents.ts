@@ -9,7 +9,7 @@ import { getVoiceEvents } from "./voices";
 import type { Ticks, Tuplet } from "../score/duration";
 import type { Measure, Score, ScoreEvent, ScorePosition, VoiceAddress } from "../score/model";
 
-export interface WriteResult {
+interface WriteResult {
   readonly score: Score;
   /** Just after the written events; its offset can equal the length of its measure. */
   readonly end: ScorePosition;

@@ -9,7 +9,7 @@ const AUTOSAVE_INTERVAL_MS = 5_000;
 /** Exporting a longer score would stall entry, so it is sent only when the editor is left. */
 const MAX_LIVE_UPLOAD_STAFF_MEASURES = 128;
 
-export interface AutosaveOptions {
+interface AutosaveOptions {
   readonly scoreId: string;
   readonly opened: OpenedScore;
   readonly getScore: () => Score;

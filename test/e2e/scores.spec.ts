@@ -122,6 +122,33 @@ test("dragging the selected note changes its pitch", async ({ app, page }) => {
   await expect(page.getByTestId("selection")).toHaveAccessibleName(/^B4/);
 });
 
+test("a long press selects a range to transpose", async ({ app, page }) => {
+  await createScoreFromTemplate(app, "Study", "melody");
+  await pressPianoKeys(app, "E4 F4 G4");
+  await page.getByTestId("selected-note").click({ delay: 800 });
+  await app.pressButton("notation:previous");
+
+  await app.pressButton("editor:sheets.transpose");
+  await app.pressButton("editor:transpose.intervals.P5");
+
+  expect(formatVoice(await exportFirstMeasure(app))).toBe("E4 C5 D5 r");
+});
+
+test("the keypad writes a pivot chord", async ({ app, page }) => {
+  await createScoreFromTemplate(app, "Chorale");
+  await pressPianoKeys(app, "A4");
+  await app.pressButton("editor:keys.analysis");
+
+  await page.getByRole("switch", { name: "vi", exact: true }).click();
+  await app.pressButton("editor:sheets.analysisKey");
+  await app.pressButton("scores:key.sharpen");
+  await app.pressButton("editor:analysis.setPivot");
+  await page.getByRole("switch", { name: "ii", exact: true }).click();
+
+  const { measures } = await exportFirstMeasure(app);
+  expect(measures[0].annotations).toMatchObject([{ kind: "romanNumeral", text: "vi=G:ii" }]);
+});
+
 test("a score is duplicated, renamed, found and deleted", async ({ app }) => {
   await createScoreFromTemplate(app, "Study");
   await app.pressButton("back");

@@ -42,12 +42,14 @@ export default function AnalysisPanel({
   }
 
   const caretKeys = (
-    <CaretKeys
-      applyEdit={applyEdit}
-      listOffsets={listAnalysisOffsets}
-      deleteLabel={t("analysis.delete")}
-      onDelete={() => writeLabel(deleteLastPart(text))}
-    />
+    <>
+      <CaretKeys applyEdit={applyEdit} listOffsets={listAnalysisOffsets} />
+      <PanelKey
+        label={t("analysis.delete")}
+        symbol="backspace-outline"
+        onPress={() => writeLabel(deleteLastPart(text))}
+      />
+    </>
   );
   const keypadProps = { text, caretKeys, onChange: writeLabel };
 

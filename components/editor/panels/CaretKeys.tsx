@@ -6,19 +6,9 @@ import { type OffsetLister, stepCaret } from "@/music/editing/editorState";
 
 import PanelKey from "../PanelKey";
 
-type CaretKeysProps = Pick<ScoreEditor, "applyEdit"> & {
-  listOffsets?: OffsetLister;
-  deleteLabel: string;
-  onDelete: () => void;
-};
+type CaretKeysProps = Pick<ScoreEditor, "applyEdit"> & { listOffsets?: OffsetLister };
 
-/** Previous, next and delete, which end a row in every panel. */
-export default function CaretKeys({
-  applyEdit,
-  listOffsets,
-  deleteLabel,
-  onDelete,
-}: CaretKeysProps): ReactNode {
+export default function CaretKeys({ applyEdit, listOffsets }: CaretKeysProps): ReactNode {
   const { t } = useTranslation("notation");
   return (
     <>
@@ -32,7 +22,6 @@ export default function CaretKeys({
         symbol="arrow-forward"
         onPress={() => applyEdit((state) => stepCaret(state, 1, listOffsets))}
       />
-      <PanelKey label={deleteLabel} symbol="backspace-outline" onPress={onDelete} />
     </>
   );
 }

@@ -48,7 +48,7 @@ export default function MorePanel({ editor, onSelectPanel, onOpenSheet }: PanelP
 
   return (
     <>
-      <KeyRow>
+      <KeyRow pinnedKey={<NotesKey onSelectPanel={onSelectPanel} />}>
         <PanelKey
           {...describeKey("staff", "reorder-four-outline")}
           onPress={() => onOpenSheet("staff")}
@@ -77,7 +77,6 @@ export default function MorePanel({ editor, onSelectPanel, onOpenSheet }: PanelP
           isDisabled={!state.selection && !state.rangeAnchor}
           onPress={() => onOpenSheet("transpose")}
         />
-        <NotesKey onSelectPanel={onSelectPanel} />
       </KeyRow>
       <KeyRow>
         <ValueKey value="32nd" selectedValue={duration.value} runCommand={runCommand} />
@@ -102,6 +101,7 @@ export default function MorePanel({ editor, onSelectPanel, onOpenSheet }: PanelP
         <AccidentalKey label={t("keys.doubleSharp")} alter={2} applyEdit={applyEdit} />
         <PanelKey
           {...describeKey("respell", "swap-horizontal")}
+          label={t("shortcuts.respell.action")}
           onPress={() => applyEdit(respellNote)}
         />
         <PanelKey
@@ -114,10 +114,11 @@ export default function MorePanel({ editor, onSelectPanel, onOpenSheet }: PanelP
           symbol="arrow-down"
           onPress={() => applyEdit((current) => moveBySteps(current, -1))}
         />
-        <CaretKeys
-          applyEdit={applyEdit}
-          deleteLabel={t("notation:delete")}
-          onDelete={() => applyEdit(deleteSelection)}
+        <CaretKeys applyEdit={applyEdit} />
+        <PanelKey
+          label={t("notation:delete")}
+          symbol="backspace-outline"
+          onPress={() => applyEdit(deleteSelection)}
         />
       </KeyRow>
       <MarkingRows editor={editor} />

@@ -44,20 +44,32 @@ export default function NotesPanel({ editor, onSelectPanel }: PanelProps): React
 
   return (
     <>
-      <KeyRow>
+      <KeyRow
+        pinnedKey={
+          <PanelKey
+            label={t("keys.analysis")}
+            symbol={KEY_DRAWINGS.analysis}
+            onPress={() => onSelectPanel("analysis")}
+          />
+        }
+      >
         <VoiceSelector
           selectedIndex={selectedIndex}
           isNumbered={!isChoral}
           onSelect={(index) => applyEdit((current) => selectVoice(current, index))}
         />
         <InputModeSwitch input={input} />
-        <PanelKey
-          label={t("keys.analysis")}
-          symbol={KEY_DRAWINGS.analysis}
-          onPress={() => onSelectPanel("analysis")}
-        />
       </KeyRow>
-      <KeyRow>
+      <KeyRow
+        pinnedKey={
+          <PanelKey
+            label={t("keys.rest")}
+            caption={t("keys.rest")}
+            symbol={KEY_DRAWINGS.rest}
+            onPress={() => runCommand(enterRest)}
+          />
+        }
+      >
         {COMMON_VALUES.map((value) => (
           <ValueKey
             key={value}
@@ -79,14 +91,16 @@ export default function NotesPanel({ editor, onSelectPanel }: PanelProps): React
           symbol={KEY_DRAWINGS.tie}
           onPress={() => runCommand(tieNote)}
         />
-        <PanelKey
-          label={t("keys.rest")}
-          caption={t("keys.rest")}
-          symbol={KEY_DRAWINGS.rest}
-          onPress={() => runCommand(enterRest)}
-        />
       </KeyRow>
-      <KeyRow>
+      <KeyRow
+        pinnedKey={
+          <PanelKey
+            label={t("notation:delete")}
+            symbol="backspace-outline"
+            onPress={() => applyEdit(deleteSelection)}
+          />
+        }
+      >
         <AccidentalKey label={t("notation:flat")} alter={-1} applyEdit={applyEdit} />
         <AccidentalKey label={t("notation:natural")} alter={0} applyEdit={applyEdit} />
         <AccidentalKey label={t("notation:sharp")} alter={1} applyEdit={applyEdit} />
@@ -103,11 +117,7 @@ export default function NotesPanel({ editor, onSelectPanel }: PanelProps): React
           symbol="options-outline"
           onPress={() => onSelectPanel("more")}
         />
-        <CaretKeys
-          applyEdit={applyEdit}
-          deleteLabel={t("notation:delete")}
-          onDelete={() => applyEdit(deleteSelection)}
-        />
+        <CaretKeys applyEdit={applyEdit} />
       </KeyRow>
       <NoteInputSurface
         input={input}
