@@ -1,5 +1,6 @@
 import type { Unsubscribe } from "@/services/device/types";
 
+import { startChatConnection } from "./chat/chatConnection";
 import { startDeviceListeners } from "./connectivity";
 import { startOutboxProcessor } from "./outbox/processor";
 import { startScoreSync } from "./scores/scoreSync";
@@ -8,6 +9,7 @@ import type { StoreContext } from "./types";
 /** Started in this order once an account's store has been read, and stopped when it closes. */
 export const BACKGROUND_TASKS: readonly ((context: StoreContext) => Unsubscribe)[] = [
   startDeviceListeners,
+  startChatConnection,
   startOutboxProcessor,
   startScoreSync,
 ];

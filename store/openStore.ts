@@ -1,6 +1,7 @@
 import { configureStore, type Store } from "@reduxjs/toolkit";
 import { type Persistor, persistStore } from "redux-persist";
 
+import { ChatSocket } from "@/services/chat/chatSocket";
 import { api } from "@/services/http/api";
 
 import { BACKGROUND_TASKS } from "./backgroundTasks";
@@ -24,10 +25,14 @@ export interface OpenedStore {
 export async function openStore(dependencies: StoreDependencies): Promise<OpenedStore> {
   const { device, session } = dependencies;
   const { store, persistor } = await createRehydratedStore(dependencies);
-  const context: StoreContext = { ...dependencies, ...store };
+  const context: StoreContext | undefined = session && {
+    ...dependencies,
+    ...store,
+    chatSocket: new ChatSocket(session, device.createSocket),
+  };
   const subscriptions = [
     device.lifecycle.subscribe(() => void persistor.flush()),
-    ...(session ? BACKGROUND_TASKS.map((startTask) => startTask(context)) : []),
+    ...(context ? BACKGROUND_TASKS.map((startTask) => startTask(context)) : []),
   ];
 
   return {

@@ -1,5 +1,6 @@
 import { api } from "@/services/http/api";
 
+import { chatSlice } from "./chat/chat.slice";
 import { exerciseDraftsSlice } from "./exerciseDrafts.slice";
 import { exerciseSeedsSlice } from "./exerciseSeeds.slice";
 import { noticesSlice } from "./notices.slice";
@@ -18,6 +19,7 @@ export type StorageScope = "device" | "account" | "cache" | "memory";
 /** Every slice, with where it is stored. The state of a stored slice is a plain object. */
 export const SLICES = {
   api: { reducer: api.reducer, scope: "cache" },
+  chat: { reducer: chatSlice.reducer, scope: "account" },
   exerciseDrafts: { reducer: exerciseDraftsSlice.reducer, scope: "account" },
   exerciseSeeds: { reducer: exerciseSeedsSlice.reducer, scope: "account" },
   notices: { reducer: noticesSlice.reducer, scope: "memory" },

@@ -1,6 +1,7 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import type { AxiosInstance } from "axios";
 
+import type { ChatSocket } from "@/services/chat/chatSocket";
 import type { DeviceServices, Unsubscribe } from "@/services/device/types";
 import type { Session } from "@/services/session/session";
 
@@ -25,6 +26,7 @@ export type AppThunk<Result = void> = ThunkAction<
 
 /** What background work receives. */
 export interface StoreContext extends StoreDependencies {
+  readonly chatSocket: ChatSocket;
   readonly dispatch: AppDispatch;
   readonly getState: () => RootState;
   readonly subscribe: (listener: () => void) => Unsubscribe;

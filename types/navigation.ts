@@ -6,6 +6,7 @@ import type { AttemptCreate } from "./resources";
 /** The screens of the School tab, which keep the tab bar. */
 export type SchoolStackParams = {
   School: undefined;
+  Discussions: undefined;
   Progress: undefined;
   Settings: undefined;
 };
@@ -23,6 +24,7 @@ export type RootStackParams = {
   ResetPassword: { identifier: string; isCodeSent: boolean };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ScoreEditor: { scoreId: string };
+  Thread: { id: string; classId: string; title: string };
   ExerciseRunner: { exerciseId: string };
   ExerciseResult: { attempt: AttemptCreate; attemptNumber?: number; previousBestScore?: number };
 };

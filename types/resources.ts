@@ -15,3 +15,6 @@ export type Profile = Schemas["ProfileResponse"];
 export type ScoreSummary = Schemas["ScoreSummaryResponse"];
 export type Progress = Schemas["ProgressResponse"];
 export type QuizPrompt = Exclude<ExercisePrompt, PartWritingPrompt>;
+export type Message = Schemas["MessageResponse"];
+export type OutgoingMessage = Omit<Schemas["SendFrame"], "type">;
+export type Thread = Schemas["ThreadResponse"];

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useAccount } from "@/context/SessionContext";
 import type { SchoolStackParams } from "@/types/navigation";
 
+import DiscussionsScreen from "./DiscussionsScreen";
 import SchoolScreen from "./SchoolScreen";
 import SettingsScreen from "./SettingsScreen";
 import { SCREEN_OPTIONS } from "../navigation/navigators";
@@ -18,6 +19,7 @@ export default function SchoolNavigator(): ReactNode {
       <SchoolStack.Screen name="School" component={SchoolScreen} />
       {isStudent && <SchoolStack.Screen name="Progress" component={ProgressScreen} />}
       <SchoolStack.Screen name="Settings" component={SettingsScreen} />
+      <SchoolStack.Screen name="Discussions" component={DiscussionsScreen} />
     </SchoolStack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import DiscussionsCard from "@/components/chat/DiscussionsCard";
 import AppBar from "@/components/common/AppBar";
 import Card from "@/components/common/Card";
 import IconTile from "@/components/common/IconTile";
@@ -23,6 +24,7 @@ export default function SchoolScreen({ navigation }: SchoolScreenProps<"School">
       </AppBar>
       <OfflineBanner />
       <ScrollContent>
+        <DiscussionsCard onOpen={() => navigation.navigate("Discussions")} />
         {role === "student" && (
           <Card isFlush>
             <ListRow

@@ -4,6 +4,7 @@ import ExerciseResultScreen from "./ExerciseResultScreen";
 import ExerciseRunnerScreen from "./ExerciseRunnerScreen";
 import StudentTabs from "./StudentTabs";
 import ScoreEditorScreen from "../common/ScoreEditorScreen";
+import ThreadScreen from "../common/ThreadScreen";
 import { RootStack, SCREEN_OPTIONS } from "../navigation/navigators";
 
 export default function StudentNavigator(): ReactNode {
@@ -22,6 +23,7 @@ export default function StudentNavigator(): ReactNode {
         component={ScoreEditorScreen}
         options={{ gestureEnabled: false }}
       />
+      <RootStack.Screen name="Thread" component={ThreadScreen} />
     </RootStack.Navigator>
   );
 }

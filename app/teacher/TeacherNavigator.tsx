@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import TeacherTabs from "./TeacherTabs";
 import ScoreEditorScreen from "../common/ScoreEditorScreen";
+import ThreadScreen from "../common/ThreadScreen";
 import { RootStack, SCREEN_OPTIONS } from "../navigation/navigators";
 
 export default function TeacherNavigator(): ReactNode {
@@ -13,6 +14,7 @@ export default function TeacherNavigator(): ReactNode {
         component={ScoreEditorScreen}
         options={{ gestureEnabled: false }}
       />
+      <RootStack.Screen name="Thread" component={ThreadScreen} />
     </RootStack.Navigator>
   );
 }

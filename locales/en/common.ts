@@ -6,6 +6,8 @@ export const common = {
   discard: "Discard",
   loading: "Loading",
   retry: "Retry",
+  today: "Today",
+  yesterday: "Yesterday",
   offline: "You are offline",
   offlineHint: "Work sends when you reconnect.",
   unreachable: "The school is not answering",

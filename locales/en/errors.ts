@@ -8,6 +8,7 @@ export const errors = {
   invalidRequest: "The school could not accept this. Check what you entered.",
   invalidToken: "Your session has ended. Sign in again.",
   network: "The school cannot be reached. Check your connection and try again.",
+  notAMember: "You are no longer in this discussion’s class.",
   notFound: "This is no longer available.",
   rateLimited: "Too many tries. Wait a few minutes and try again.",
   timeout: "The school is taking too long to answer. Try again.",

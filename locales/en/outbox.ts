@@ -3,6 +3,9 @@ export const outbox = {
   discardTitle: "Discard this item?",
   discardHint: "It will never reach the school.",
   kinds: {
+    message: "Message",
+    messageReport: "Message report",
+    threadRead: "Read marker",
     attempt: "Exercise attempt",
     score: "Score",
     scoreDeletion: "Score deletion",

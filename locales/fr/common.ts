@@ -9,6 +9,8 @@ export const common: Translation<typeof en.common> = {
   discard: "Abandonner",
   loading: "Chargement",
   retry: "Réessayer",
+  today: "Aujourd’hui",
+  yesterday: "Hier",
   offline: "Vous êtes hors ligne",
   offlineHint: "Votre travail partira à la reconnexion.",
   unreachable: "L’école ne répond pas",

@@ -11,6 +11,7 @@ export const errors: Translation<typeof en.errors> = {
   invalidRequest: "L’école n’a pas pu l’accepter. Vérifiez votre saisie.",
   invalidToken: "Votre session est terminée. Reconnectez-vous.",
   network: "L’école est injoignable. Vérifiez votre connexion et réessayez.",
+  notAMember: "Vous ne faites plus partie de la classe de cette discussion.",
   notFound: "Cet élément n’est plus disponible.",
   rateLimited: "Trop de tentatives. Patientez quelques minutes et réessayez.",
   timeout: "L’école met trop de temps à répondre. Réessayez.",

@@ -6,6 +6,9 @@ export const outbox: Translation<typeof en.outbox> = {
   discardTitle: "Abandonner cet envoi ?",
   discardHint: "Il ne parviendra jamais à l’école.",
   kinds: {
+    message: "Message",
+    messageReport: "Signalement",
+    threadRead: "Marque de lecture",
     attempt: "Tentative d’exercice",
     score: "Partition",
     scoreDeletion: "Suppression d’une partition",

@@ -3,8 +3,12 @@
 from typing import Any
 
 from fastapi import APIRouter, FastAPI
+from pydantic.json_schema import models_json_schema
 
 from tierce.auth.router import router as auth_router
+from tierce.chat.router import router as chat_router
+from tierce.chat.schemas import ClientFrame, ServerFrame
+from tierce.chat.socket_router import router as chat_socket_router
 from tierce.exercises.router import router as exercises_router
 from tierce.health.router import router as health_router
 from tierce.progress.router import router as progress_router
@@ -14,6 +18,8 @@ from tierce.users.router import router as users_router
 
 api_router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
 api_router.include_router(auth_router)
+api_router.include_router(chat_router)
+api_router.include_router(chat_socket_router)
 api_router.include_router(exercises_router)
 api_router.include_router(health_router)
 api_router.include_router(progress_router)
@@ -24,4 +30,11 @@ api_router.include_router(users_router)
 def build_openapi_document() -> dict[str, Any]:
     app = FastAPI(title="Tierce", version="1", generate_unique_id_function=lambda route: route.name)
     app.include_router(api_router)
-    return app.openapi()
+    document = app.openapi()
+    # OpenAPI does not describe WebSocket routes, so the frames are added as plain schemas.
+    _, frame_schemas = models_json_schema(
+        [(ClientFrame, "validation"), (ServerFrame, "serialization")],
+        ref_template="#/components/schemas/{model}",
+    )
+    document["components"]["schemas"] |= frame_schemas["$defs"]
+    return document

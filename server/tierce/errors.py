@@ -14,6 +14,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = "invalidCredentials"
     INVALID_REQUEST = "invalidRequest"
     INVALID_TOKEN = "invalidToken"
+    NOT_A_MEMBER = "notAMember"
     NOT_FOUND = "notFound"
     RATE_LIMITED = "rateLimited"
 

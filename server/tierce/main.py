@@ -7,9 +7,11 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from tierce.api import api_router
+from tierce.chat.hub import ChatHub
 from tierce.config import Settings, SmtpSettings
 from tierce.database import create_database_engine, create_session_factory
 from tierce.error_handlers import register_error_handlers
+from tierce.log_redaction import install_log_redaction
 from tierce.mail import Mailer, SmtpMailer
 from tierce.nightly.scheduler import create_scheduler
 
@@ -20,11 +22,14 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
     scheduler = create_scheduler(session_factory)
+    chat_hub = ChatHub(engine)
+    install_log_redaction()
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
         scheduler.start()
-        yield
+        async with chat_hub.run_listener():
+            yield
         scheduler.shutdown()
         await engine.dispose()
 
@@ -36,6 +41,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
         telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
     app.state.settings = settings
+    app.state.chat_hub = chat_hub
     app.state.mailer = mailer
     app.state.session_factory = session_factory
     app.state.scheduler = scheduler

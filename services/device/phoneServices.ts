@@ -27,6 +27,7 @@ export function createPhoneServices(): DeviceServices {
     documentPicker: createDocumentPicker(),
     fileSharing,
     fileStorage,
+    createSocket: (url) => new WebSocket(url),
     haptics: createHaptics(microphone),
     HardwareKeyListener,
     keepScreenAwake,

@@ -55,6 +55,7 @@ export interface Haptics {
 export interface DeviceServices {
   readonly connectivity: Connectivity;
   readonly createId: () => string;
+  readonly createSocket: (url: string) => WebSocket;
   readonly documentPicker: DocumentPicker;
   readonly fileSharing: FileSharing;
   readonly fileStorage: FileStorage;

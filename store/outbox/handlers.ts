@@ -1,10 +1,14 @@
 import { attemptHandler } from "../attempts";
 import type { OutboxHandler } from "./handler";
 import type { OutboxKind, OutboxPayloads } from "./outbox.slice";
+import { messageHandler, messageReportHandler, threadReadHandler } from "../chat/chatWrites";
 import { scoreDeletionHandler, scoreUploadHandler } from "../scores/scoreSync";
 
 export const OUTBOX_HANDLERS: { [Kind in OutboxKind]: OutboxHandler<OutboxPayloads[Kind]> } = {
   attempt: attemptHandler,
+  message: messageHandler,
+  messageReport: messageReportHandler,
+  threadRead: threadReadHandler,
   score: scoreUploadHandler,
   scoreDeletion: scoreDeletionHandler,
 };

@@ -1,11 +1,15 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { ReadMarker } from "@/services/chat.service";
 import type { ErrorCode } from "@/services/http/apiError";
-import type { AttemptCreate } from "@/types/resources";
+import type { AttemptCreate, OutgoingMessage } from "@/types/resources";
 
 /** The payload of each kind of queued write. `handlers.ts` has one handler for each. */
 export interface OutboxPayloads {
   attempt: AttemptCreate;
+  message: OutgoingMessage;
+  messageReport: { messageId: string };
+  threadRead: ReadMarker;
   score: { scoreId: string };
   scoreDeletion: { scoreId: string; baseRevision: number };
 }

@@ -46,6 +46,8 @@ export function createFakeDevice() {
   return {
     connectivity: new FakeSignal(true),
     createId: randomUUID,
+    // A socket that never opens.
+    createSocket: () => ({ close: () => undefined }),
     documentPicker: new FakeDocumentPicker(),
     fileSharing: new FakeFileSharing(),
     fileStorage: new FakeStorage(),

@@ -2,6 +2,7 @@
 
 from tierce.models.auth import CodePurpose, DeviceSession, PasswordCode, RateLimitCounter
 from tierce.models.base import Base
+from tierce.models.chat import Message, MessageReport, MessageState, Thread, ThreadRead
 from tierce.models.exercises import Attempt, Exercise, ExerciseFamily
 from tierce.models.progress import YearGrade, YearRanking
 from tierce.models.school import CohortScope, SchoolSettings
@@ -17,12 +18,17 @@ __all__ = [
     "DeviceSession",
     "Exercise",
     "ExerciseFamily",
+    "Message",
+    "MessageReport",
+    "MessageState",
     "PasswordCode",
     "RateLimitCounter",
     "Role",
     "SchoolClass",
     "SchoolSettings",
     "Score",
+    "Thread",
+    "ThreadRead",
     "User",
     "YearGrade",
     "YearRanking",

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import CompoundSelect, Select, or_, select
 
 from tierce.models import ClassTeacher, Role, User
 
@@ -21,3 +21,11 @@ def select_visible_user_ids(viewer: User) -> Select[UUID]:
         is_in_taught_class = User.class_id.in_(select_visible_class_ids(viewer))
         is_visible = or_(is_visible, User.teacher_id == viewer.id, is_in_taught_class)
     return select(User.id).where(is_visible).correlate(None)
+
+
+def select_class_member_ids(class_id: UUID) -> CompoundSelect[UUID]:
+    """The active students and teachers of a class."""
+    active_user_ids = select(User.id).where(User.active)
+    return active_user_ids.where(User.class_id == class_id).union_all(
+        active_user_ids.join(ClassTeacher).where(ClassTeacher.class_id == class_id)
+    )

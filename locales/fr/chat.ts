@@ -1,0 +1,40 @@
+import type * as en from "../en";
+import type { Translation } from "../translation";
+
+export const chat: Translation<typeof en.chat> = {
+  title: "Discussions",
+  threadCount_zero: "Échangez avec votre classe",
+  threadCount_one: "{{count}} discussion",
+  threadCount_other: "{{count}} discussions",
+  unread_one: "{{count}} message non lu",
+  unread_other: "{{count}} messages non lus",
+  loadFailed: "Discussions non chargées",
+  offlineHint: "Vos messages partiront à la reconnexion.",
+  empty: "Pas encore de discussion",
+  emptyHint: "Posez une question à votre classe ou partagez une idée.",
+  noClass: "Elles apparaîtront quand l’école vous aura attribué une classe.",
+  noMessages: "Aucun message",
+  noMessagesHint: "Écrivez le premier ci-dessous.",
+  preview: "{{author}} : {{text}}",
+  write: "Écrire un message",
+  send: "Envoyer",
+  tooLong_one: "Raccourcissez votre message de {{count}} caractère.",
+  tooLong_other: "Raccourcissez votre message de {{count}} caractères.",
+  pending: "En attente",
+  sent: "Envoyé",
+  reported: "Signalé",
+  hidden: "Masqué en attendant l’avis de l’école",
+  erased: "Message effacé",
+  formerMember: "Ancien membre",
+  create: {
+    title: "Nouvelle discussion",
+    subject: "Sujet",
+    subjectRequired: "Saisissez un sujet.",
+    confirm: "Lancer",
+  },
+  report: {
+    title: "Signaler ce message ?",
+    hint: "L’école l’examinera. Son auteur ne saura pas qui l’a signalé.",
+    confirm: "Signaler",
+  },
+};
