@@ -1,4 +1,5 @@
-// Trains the note classifier of the piano recogniser, on synthetic chords only.
+// Trains the note classifier of the piano recogniser on random chords, mixed from synthetic notes
+// and from the app's piano samples. With --synthetic-only it hears no real piano.
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 
@@ -11,18 +12,23 @@ import {
 } from "@/music/detection/piano/noteClassifier";
 import { STANDARD_REFERENCE_HZ } from "@/music/theory/frequency";
 
-import { drawItem, drawNormal } from "./chordModel/random";
+import { drawBoolean, drawInteger, drawItem, drawNormal } from "./chordModel/random";
+import { resampleNote } from "./chordModel/sampledPiano";
 import { synthesizeAttack } from "./chordModel/syntheticChords";
+import { synthesizeNote } from "./chordModel/syntheticPiano";
 import { ROOT_DIRECTORY } from "./commands";
 
 const OUTPUT_PATH = path.join(
   ROOT_DIRECTORY,
   "music/detection/piano/noteClassifier.generated.json",
 );
-const CHORD_COUNT = 24_000;
+const CHORD_COUNT = 40_000;
+const VARIANTS_PER_KEY = 120;
+const SAMPLED_NOTE_SHARE = process.argv.includes("--synthetic-only") ? 0 : 0.5;
+const REFERENCE_ERROR_HZ = 2;
 const UNIT_COUNT = 48;
-const STEP_COUNT = 6_000_000;
-const INITIAL_LEARNING_RATE = 0.02;
+const STEP_COUNT = 3_000_000;
+const INITIAL_LEARNING_RATE = 0.012;
 const WEIGHT_DECIMAL_COUNT = 3;
 
 interface Example {
@@ -30,11 +36,22 @@ interface Example {
   readonly isPlayed: boolean;
 }
 
+const noteCache = new Map<string, Float32Array>();
+
+function drawNote(midiNumber: number): Float32Array {
+  const key = `${midiNumber} ${drawInteger(1, VARIANTS_PER_KEY)}`;
+  const createNote = drawBoolean(SAMPLED_NOTE_SHARE) ? resampleNote : synthesizeNote;
+  const note = noteCache.get(key) ?? createNote(midiNumber);
+  noteCache.set(key, note);
+  return note;
+}
+
 function collectExamples(): Example[] {
   const examples: Example[] = [];
   for (let chordIndex = 0; chordIndex < CHORD_COUNT; chordIndex++) {
-    const { attack, midiNumbers } = synthesizeAttack();
-    recognizeChord(attack, STANDARD_REFERENCE_HZ, (features, midiNumber) => {
+    const { attack, midiNumbers } = synthesizeAttack(drawNote);
+    const referenceHz = STANDARD_REFERENCE_HZ + drawNormal(REFERENCE_ERROR_HZ);
+    recognizeChord(attack, referenceHz, (features, midiNumber) => {
       const isPlayed = midiNumbers.includes(midiNumber);
       examples.push({ features: Float32Array.from(features), isPlayed });
       return isPlayed ? 1 : -1;
@@ -58,7 +75,9 @@ function learnExample(
     const activation = activateUnit(unit, features);
     if (activation > 0) {
       const step = learningRate * error * unit.outputWeight;
-      unit.weights = unit.weights.map((weight, index) => weight + step * (features[index] ?? 0));
+      for (let index = 0; index < features.length; index++) {
+        unit.weights[index] = (unit.weights[index] ?? 0) + step * (features[index] ?? 0);
+      }
       unit.bias += step;
       unit.outputWeight += learningRate * error * activation;
     }

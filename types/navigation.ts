@@ -25,6 +25,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ScoreEditor: { scoreId: string };
   Thread: { id: string; classId: string; title: string };
+  PitchCheck: undefined;
   ExerciseRunner: { exerciseId: string };
   ExerciseResult: { attempt: AttemptCreate; attemptNumber?: number; previousBestScore?: number };
 };

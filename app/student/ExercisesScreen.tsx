@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import AppBar from "@/components/common/AppBar";
+import Button from "@/components/common/Button";
 import OfflineBanner from "@/components/common/OfflineBanner";
 import QueryView from "@/components/common/QueryView";
 import Screen from "@/components/common/Screen";
@@ -14,7 +15,7 @@ import { useListExercisesQuery } from "@/services/exercises.service";
 import type { ExerciseFamily } from "@/types/resources";
 
 export default function ExercisesScreen(): ReactNode {
-  const { t } = useTranslation(["exercises", "common"]);
+  const { t } = useTranslation(["exercises", "common", "pitchCheck"]);
   const navigation = useNavigation();
   const exercisesQuery = useListExercisesQuery();
   const summariesQuery = useSummarizeAttemptsQuery();
@@ -22,7 +23,15 @@ export default function ExercisesScreen(): ReactNode {
 
   return (
     <Screen>
-      <AppBar title={t("common:tabs.exercises")} />
+      <AppBar title={t("common:tabs.exercises")}>
+        <Button
+          label={t("pitchCheck:title")}
+          icon="mic-outline"
+          variant="outline"
+          isCompact
+          onPress={() => navigation.navigate("PitchCheck")}
+        />
+      </AppBar>
       <OfflineBanner query={exercisesQuery} />
       <FamilyTabs selectedFamily={family} onSelect={setFamily} />
       <ScrollContent

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import ExerciseResultScreen from "./ExerciseResultScreen";
 import ExerciseRunnerScreen from "./ExerciseRunnerScreen";
+import PitchCheckScreen from "./PitchCheckScreen";
 import StudentTabs from "./StudentTabs";
 import ScoreEditorScreen from "../common/ScoreEditorScreen";
 import ThreadScreen from "../common/ThreadScreen";
@@ -24,6 +25,7 @@ export default function StudentNavigator(): ReactNode {
         options={{ gestureEnabled: false }}
       />
       <RootStack.Screen name="Thread" component={ThreadScreen} />
+      <RootStack.Screen name="PitchCheck" component={PitchCheckScreen} />
     </RootStack.Navigator>
   );
 }

@@ -6,29 +6,13 @@ import AppText from "@/components/common/AppText";
 import Hero from "@/components/common/Hero";
 import ScoreThumbnail from "@/components/score/ScoreThumbnail";
 import { RADII, SPACING } from "@/constants/theme";
-import { createPreviewScore } from "@/music/exercises/partWriting/preview";
-import { createTask } from "@/music/harmony/task";
-import { parseTimeSignature } from "@/music/score/timeSignature";
-import { parseKey } from "@/music/theory/key";
-import { parsePitch } from "@/music/theory/pitch";
+import { createBuiltInMelody } from "@/music/pitchCheck/builtInMelodies";
 
 import Logo from "./Logo";
 
 /** On a shorter screen the melody gives its room to the form. */
 const MELODY_MIN_WINDOW_HEIGHT = 740;
-const MELODY = createPreviewScore(
-  createTask({
-    key: parseKey("G"),
-    timeSignature: parseTimeSignature("4/4"),
-    labels: ["I", "IV", "I", "IV", "I", "V7", "I"],
-    givenVoice: {
-      voice: "soprano",
-      pitches: ["B4", "C5", "D5", "E5", "D5", "C5", "B4"].map(parsePitch),
-    },
-    vocabulary: [],
-  }),
-  "standard",
-);
+const MELODY = createBuiltInMelody("melody", "");
 
 export default function BrandHero(): ReactNode {
   const { t } = useTranslation(["common", "auth"]);

@@ -9,9 +9,8 @@ import type { Attack } from "@/music/detection/piano/spectralPeaks";
 import { SAMPLE_RATE_HZ } from "@/music/detection/piano/spectrum";
 
 import { drawBoolean, drawInteger, drawItem, drawUniform } from "./random";
-import { convertDbToGain, synthesizeNote } from "./syntheticPiano";
+import { convertDbToGain } from "./syntheticPiano";
 
-const VARIANTS_PER_KEY = 120;
 /** Triads, sevenths, augmented sixths and a ninth, in semitones above the root. */
 const CHORD_SHAPES = [
   [0, 4, 7],
@@ -31,21 +30,25 @@ const CHORD_SHAPES = [
 ];
 const ONSET_INDEX = ATTACK_WINDOW.precedingCount;
 
-const noteCache = new Map<string, Float32Array>();
-
-export function synthesizeAttack(): { attack: Attack; midiNumbers: number[] } {
+/** `getNote` returns the sound of one key, at a level of 0 dB. */
+export function synthesizeAttack(getNote: (midiNumber: number) => Float32Array): {
+  attack: Attack;
+  midiNumbers: number[];
+} {
   const { skippedCount, minCount, fullCount } = ATTACK_WINDOW;
   const heardCount = drawBoolean(0.8) ? fullCount : drawInteger(minCount, fullCount);
   const mix = new Float32Array(ONSET_INDEX + skippedCount + heardCount);
   const midiNumbers = drawBoolean(0.04) ? [] : drawChord();
-  midiNumbers.forEach((midiNumber) => mixNote(mix, midiNumber, drawUniform(-0.015, 0.045), false));
+  midiNumbers.forEach((midiNumber) =>
+    mixNote(mix, getNote(midiNumber), drawUniform(-0.015, 0.045), false),
+  );
 
   if (drawBoolean(0.35)) {
     const startSec = drawUniform(-1.5, -0.4);
     const isDamped = drawBoolean(0.5);
     const repeatedNumbers = midiNumbers.filter(() => drawBoolean(0.3));
     new Set([...drawChord(), ...repeatedNumbers]).forEach((midiNumber) =>
-      mixNote(mix, midiNumber, startSec, isDamped || midiNumbers.includes(midiNumber)),
+      mixNote(mix, getNote(midiNumber), startSec, isDamped || midiNumbers.includes(midiNumber)),
     );
   }
   applyMicrophone(mix);
@@ -76,14 +79,10 @@ function drawChord(): number[] {
 
 function mixNote(
   mix: Float32Array,
-  midiNumber: number,
+  note: Float32Array,
   startSec: number,
   isDampedAtOnset: boolean,
 ): void {
-  const key = `${midiNumber} ${drawInteger(1, VARIANTS_PER_KEY)}`;
-  const note = noteCache.get(key) ?? synthesizeNote(midiNumber);
-  noteCache.set(key, note);
-
   const startIndex = ONSET_INDEX + Math.round(startSec * SAMPLE_RATE_HZ);
   const damping = isDampedAtOnset ? convertDbToGain(-drawUniform(80, 300) / SAMPLE_RATE_HZ) : 1;
   let gain = convertDbToGain(drawUniform(-5, 5));

@@ -15,16 +15,20 @@ export function convertDbToGain(levelDb: number): number {
   return 10 ** (levelDb / 20);
 }
 
+/** Tuners stretch the octaves, and no string is exactly in tune. */
+export function drawTunedPitch(midiNumber: number): number {
+  return midiNumber + (midiNumber - 62) * 0.0025 + drawNormal(0.035);
+}
+
 /** Returns a note whose first 300 ms have a level of 0 dB. */
 export function synthesizeNote(midiNumber: number): Float32Array {
   const samples = new Float32Array(Math.round(NOTE_DURATION_SEC * SAMPLE_RATE_HZ));
-  const stretchSemitones = (midiNumber - 62) * 0.003;
-  const fundamentalHz = getFrequencyHz(midiNumber + stretchSemitones + drawNormal(0.08));
+  const fundamentalHz = getFrequencyHz(drawTunedPitch(midiNumber));
   const inharmonicity =
     getTypicalInharmonicity(midiNumber) * 2 ** drawNormal(midiNumber < 55 ? 0.65 : 0.3);
   const strikePosition = drawUniform(0.105, 0.135);
   const slopeDbPerOctave =
-    drawUniform(0, 4) + Math.max(0, midiNumber - 45) * drawUniform(0.05, 0.25);
+    drawUniform(-1, 4) + Math.max(0, midiNumber - 45) * drawUniform(0.02, 0.24);
   const slopeDbPerHz = drawUniform(0.003, 0.015);
   const decayDbPerSec = drawUniform(5, 16) * 2 ** ((midiNumber - 55) / 22);
   const unisonDetuning = drawNormal(0.0012);
@@ -79,7 +83,7 @@ function addResonances(samples: Float32Array, midiNumber: number): void {
   }
 }
 
-function normalizeLevel(samples: Float32Array): void {
+export function normalizeLevel(samples: Float32Array): void {
   const gain = convertDbToGain(
     -measureLevelDb(samples.subarray(0, NORMALIZED_DURATION_SEC * SAMPLE_RATE_HZ)),
   );

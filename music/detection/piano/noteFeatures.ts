@@ -1,61 +1,96 @@
 // The evidence for one candidate note, given the lower notes that were already accepted.
-import { FITTED_PARTIAL_COUNT, getStrength, type StringFit } from "./partials";
+// Every feature is scaled to about -1 to 1.
+import { sumBy } from "../../arrays";
+import { convertPowerToDb } from "../signal";
+import { FITTED_PARTIAL_COUNT, getStrength, type PartialMatch, type StringFit } from "./partials";
 import type { SpectralPeak } from "./spectralPeaks";
 
 /** Partials 2 to 6 of a lower note, in semitones: where an upper note hides inside it. */
 const HARMONIC_INTERVALS = [12, 19, 24, 28, 31];
 const MAX_RISE_DB = 15;
+const POWER_RANGE_DB = 15;
 
-/**
- * For each peak that a lower note accounts for, the mean strength of that note's two neighbouring
- * partials. A peak well above it suggests a second note.
- */
-export type ExplainedPeaks = Map<SpectralPeak, number>;
+interface Explanation {
+  /** The mean strength of the lower note's neighbouring partials; far above it, a peak is shared. */
+  readonly neighborStrength: number;
+  readonly deviation: number;
+}
+
+/** The peaks that lower notes account for. */
+export type ExplainedPeaks = Map<SpectralPeak, Explanation>;
 
 export function addExplainedPeaks(explainedPeaks: ExplainedPeaks, { partials }: StringFit): void {
   partials.forEach((match, index) => {
-    if (match) {
-      const neighborStrength =
-        (getStrength(partials[index - 1] ?? match) + getStrength(partials[index + 1])) / 2;
-      explainedPeaks.set(
-        match.peak,
-        Math.max(neighborStrength, explainedPeaks.get(match.peak) ?? 0),
-      );
+    const neighborStrength =
+      (getStrength(partials[index - 1] ?? match) + getStrength(partials[index + 1])) / 2;
+    if (match && neighborStrength > (explainedPeaks.get(match.peak)?.neighborStrength ?? 0)) {
+      explainedPeaks.set(match.peak, { neighborStrength, deviation: match.deviation });
     }
   });
 }
 
-/** Every feature is scaled to about -1 to 1. */
 export function listNoteFeatures(
   fit: StringFit,
   lowerNotes: readonly StringFit[],
   explainedPeaks: ExplainedPeaks,
 ): number[] {
   const intervals = lowerNotes.map((lower) => fit.midiNumber - lower.midiNumber);
-  const harmonicSource = lowerNotes.findLast((lower) =>
+  const hidingNote = lowerNotes.findLast((lower) =>
     HARMONIC_INTERVALS.includes(fit.midiNumber - lower.midiNumber),
   );
-  const features = [
+  return [
     (fit.midiNumber - 60) / 24,
     fit.detuningSemitones * 4,
-    Math.abs(fit.detuningSemitones) * 4,
     Math.log2(fit.stiffnessFactor),
-    harmonicSource ? (fit.detuningSemitones - harmonicSource.detuningSemitones) * 4 : 0,
+    measurePower(fit.partials),
     Number(lowerNotes.length === 0),
     lowerNotes.length / 5,
     1 / (intervals.at(-1) ?? Infinity),
     ...HARMONIC_INTERVALS.map((interval) => Number(intervals.includes(interval))),
+    ...(hidingNote ? compareWithHidingNote(fit, hidingNote) : [0, 0, 0, 0]),
+    ...fit.partials
+      .slice(0, FITTED_PARTIAL_COUNT)
+      .flatMap((match) => listPartialFeatures(match, explainedPeaks)),
   ];
-  for (const match of fit.partials.slice(0, FITTED_PARTIAL_COUNT)) {
-    const explainedStrength = match && explainedPeaks.get(match.peak);
-    const riseDb = Math.max(-MAX_RISE_DB, Math.min(MAX_RISE_DB, match?.peak.riseDb ?? MAX_RISE_DB));
-    features.push(
-      getStrength(match),
-      explainedStrength === undefined ? getStrength(match) : 0,
-      explainedStrength ?? 0,
-      match ? 1 - match.deviation : 0,
-      (MAX_RISE_DB - riseDb) / MAX_RISE_DB,
-    );
+}
+
+/** Partials of one string agree in tuning and stiffness; a second string rarely does. */
+function compareWithHidingNote(fit: StringFit, hidingNote: StringFit): number[] {
+  const ownPeaks = new Set(fit.partials.map((match) => match?.peak));
+  const detuningDifference = (fit.detuningSemitones - hidingNote.detuningSemitones) * 8;
+  return [
+    detuningDifference,
+    Math.abs(detuningDifference),
+    Math.log2(fit.stiffnessFactor / hidingNote.stiffnessFactor),
+    measurePower(hidingNote.partials.filter((match) => !ownPeaks.has(match?.peak))),
+  ];
+}
+
+function listPartialFeatures(
+  match: PartialMatch | undefined,
+  explainedPeaks: ExplainedPeaks,
+): number[] {
+  if (!match) {
+    return [0, 0, 0, 0, 0, 0, 0];
   }
-  return features;
+  const strength = getStrength(match);
+  const explanation = explainedPeaks.get(match.peak);
+  const riseDb = Math.max(-MAX_RISE_DB, Math.min(MAX_RISE_DB, match.peak.riseDb));
+  return [
+    strength,
+    Math.sqrt(getPower(match)),
+    1 - match.deviation,
+    1 - riseDb / MAX_RISE_DB,
+    explanation ? 0 : strength,
+    explanation ? 3 * (strength - explanation.neighborStrength) : 0,
+    explanation?.deviation ?? 0,
+  ];
+}
+
+function getPower(match: PartialMatch | undefined): number {
+  return match ? 10 ** (match.peak.levelDb / 10) : 0;
+}
+
+function measurePower(partials: StringFit["partials"]): number {
+  return Math.max(-2, convertPowerToDb(sumBy(partials, getPower)) / POWER_RANGE_DB);
 }

@@ -1,9 +1,8 @@
 import { interpolatePeak } from "../signal";
 
-/** Short periods are measured over several cycles, where one sample is a smaller error. */
-const MIN_LAG = 20;
+const MIN_CLARITY = 0.6;
 const MAX_CLIMB_RATIO = 0.14;
-const MIN_CORRELATION_LENGTH = 160;
+const MIN_CORRELATION_LENGTH = 320;
 
 export interface Periodicity {
   /** In samples. */
@@ -14,11 +13,13 @@ export interface Periodicity {
 
 /**
  * Climbs to the correlation peak nearest to `expectedPeriod`, at the centre of `window`.
- * It evaluates three or four lags, so it costs a fraction of a full search.
+ * It evaluates a few lags, so it costs a fraction of a full search.
  */
-export function followPeriod(window: Float32Array, expectedPeriod: number): Periodicity {
-  const cycleCount = Math.ceil(MIN_LAG / expectedPeriod);
-  const startLag = Math.round(expectedPeriod * cycleCount);
+export function followPeriod(
+  window: Float32Array,
+  expectedPeriod: number,
+): Periodicity | undefined {
+  const startLag = Math.round(expectedPeriod);
   let lag = startLag;
   let before = correlate(window, lag - 1);
   let middle = correlate(window, lag);
@@ -26,7 +27,7 @@ export function followPeriod(window: Float32Array, expectedPeriod: number): Peri
 
   while (before > middle || after > middle) {
     if (Math.abs(lag - startLag) > startLag * MAX_CLIMB_RATIO) {
-      return { period: expectedPeriod, clarity: 0 };
+      return undefined;
     }
     if (after > before) {
       lag++;
@@ -37,7 +38,7 @@ export function followPeriod(window: Float32Array, expectedPeriod: number): Peri
     }
   }
   const { offset, value } = interpolatePeak(before, middle, after);
-  return { period: (lag + offset) / cycleCount, clarity: value };
+  return value >= MIN_CLARITY ? { period: lag + offset, clarity: value } : undefined;
 }
 
 function correlate(window: Float32Array, lag: number): number {
@@ -46,8 +47,8 @@ function correlate(window: Float32Array, lag: number): number {
   let product = 0;
   let firstEnergy = 0;
   let secondEnergy = 0;
-  // The signal is low-pass filtered, so every other sample carries all of its information.
-  for (let index = start, end = start + length; index < end; index += 2) {
+  // The signal is low-pass filtered, so every fourth sample carries all of its information.
+  for (let index = start, end = start + length; index < end; index += 4) {
     const first = window[index] ?? 0;
     const second = window[index + lag] ?? 0;
     product += first * second;

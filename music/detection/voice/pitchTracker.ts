@@ -4,31 +4,30 @@ import { getMidiPitch } from "../../theory/frequency";
 import { Resampler } from "../resampler";
 import { SampleHistory } from "../sampleHistory";
 import { measureLevelDb } from "../signal";
+import { correctOctaveDrop, isBetterPeriod } from "./periodChoice";
 import { followPeriod, type Periodicity } from "./periodicity";
 
 export const FRAME_DURATION_SEC = 0.01;
 
-const SAMPLE_RATE_HZ = 8_000;
+const SAMPLE_RATE_HZ = 16_000;
 const CUTOFF_HZ = 1_100;
 const HOP_SIZE = SAMPLE_RATE_HZ * FRAME_DURATION_SEC;
-const WINDOW_SIZE = 256;
-const LEVEL_MARGIN = 64;
+const WINDOW_SIZE = 512;
+const LEVEL_MARGIN = 128;
 const MIN_PERIOD = SAMPLE_RATE_HZ / 1_200;
 const MAX_PERIOD = SAMPLE_RATE_HZ / 70;
 
 /** A full search runs on one frame in this many; the others follow a neighbour's period. */
-const SEARCH_INTERVAL = 4;
+const SEARCH_INTERVAL = 5;
 /** Frames are held back this long, so that a pitch can be extended back to its attack. */
-const LOOKBACK_FRAME_COUNT = 7;
-/** Hysteresis: a pitch needs more clarity to start than to continue. */
+const LOOKBACK_FRAME_COUNT = 9;
+/** Hysteresis: a pitch needs more clarity to start than `followPeriod` needs to continue it. */
 const START_CLARITY = 0.75;
-const CONTINUE_CLARITY = 0.6;
-/** A search replaces the followed period with a longer one only if it is this much clearer. */
-const LONGER_PERIOD_MARGIN = 0.15;
-const SHORTER_PERIOD_MARGIN = -0.005;
 
 /** With a lower ratio, a strong second harmonic is taken for the fundamental. */
 const FIRST_PEAK_RATIO = 0.98;
+
+const PERIOD_SMOOTHING = 0.1;
 
 const MIN_LEVEL_DB = -66;
 /** A frame this far below the recent peak is the room's echo, and not the voice. */
@@ -56,6 +55,7 @@ export class PitchTracker {
   private readonly detector = PitchDetector.forFloat32Array(WINDOW_SIZE);
   private readonly pendingFrames: PendingFrame[] = [];
   private frameIndex = 0;
+  private recentPeriod = MAX_PERIOD;
   private peakLevelDb = MIN_LEVEL_DB;
 
   constructor(
@@ -94,6 +94,7 @@ export class PitchTracker {
     const searched = index % SEARCH_INTERVAL === 0 ? this.searchPeriod(frame) : undefined;
     frame.periodicity = searched && isBetterPeriod(searched, followed) ? searched : followed;
     if (frame.periodicity) {
+      this.recentPeriod += (frame.periodicity.period - this.recentPeriod) * PERIOD_SMOOTHING;
       this.peakLevelDb = Math.max(this.peakLevelDb, levelDb);
     }
     if (frame.periodicity !== followed) {
@@ -112,7 +113,9 @@ export class PitchTracker {
     }
     const [frequencyHz, clarity] = this.detector.findPitch(frame.window, SAMPLE_RATE_HZ);
     const period = SAMPLE_RATE_HZ / frequencyHz;
-    return clarity >= START_CLARITY ? this.followNeighbor(frame, { period, clarity }) : undefined;
+    const found =
+      clarity >= START_CLARITY ? this.followNeighbor(frame, { period, clarity }) : undefined;
+    return found && correctOctaveDrop(frame.window, found, this.recentPeriod);
   }
 
   private followNeighbor(
@@ -127,8 +130,7 @@ export class PitchTracker {
     ) {
       return undefined;
     }
-    const periodicity = followPeriod(frame.window, neighbor.period);
-    return periodicity.clarity >= CONTINUE_CLARITY ? periodicity : undefined;
+    return followPeriod(frame.window, neighbor.period);
   }
 
   private extendBackward(newPeriodicity: Periodicity | undefined): void {
@@ -141,15 +143,4 @@ export class PitchTracker {
       frame.periodicity = periodicity;
     }
   }
-}
-
-/** Any multiple of the true period also correlates well, so the shorter one gets the benefit. */
-function isBetterPeriod(candidate: Periodicity, current: Periodicity | undefined): boolean {
-  if (!current) {
-    return true;
-  }
-  const isShorter = candidate.period < current.period - 1;
-  return (
-    candidate.clarity - current.clarity > (isShorter ? SHORTER_PERIOD_MARGIN : LONGER_PERIOD_MARGIN)
-  );
 }

@@ -1,0 +1,37 @@
+import type * as en from "../en";
+import type { Translation } from "../translation";
+
+export const pitchCheck: Translation<typeof en.pitchCheck> = {
+  title: "Justesse",
+  finished: "Notes justes : {{count}} sur {{total}}",
+  finishedTitle: "Terminé",
+  choose: "Que chanter ?",
+  ownScores: "Dans vos partitions",
+  noNotes: "Cette partition n’a pas encore de notes.",
+  staffVoice: "Portée {{staff}}, voix {{voice}}",
+  melodies: {
+    singleNote: "Note seule",
+    melody: "Mélodie en sol",
+    majorScale: "Gamme majeure",
+    minorScale: "Gamme mineure harmonique",
+    arpeggio: "Arpège de septième de dominante",
+  },
+  lower: "Un demi-ton plus bas",
+  higher: "Un demi-ton plus haut",
+  flat: "Trop bas",
+  sharp: "Trop haut",
+  inTune: "Juste",
+  sing: "Chantez {{note}} dans votre octave",
+  requesting: "Autorisez le micro pour commencer",
+  results: "Note par note",
+  tolerance: "Juste à ±25 cents",
+  now: "À vous",
+  resultHint: "Tenez chaque note une demi-seconde. Touchez une note pour la reprendre.",
+  wasFlat: "{{note}} était trop bas de {{cents}} cents. Touchez la note pour la reprendre.",
+  wasSharp: "{{note}} était trop haut de {{cents}} cents. Touchez la note pour la reprendre.",
+  privacy: "Analysé sur ce téléphone. Jamais enregistré ni envoyé.",
+  hear: "Entendre",
+  stop: "Arrêter",
+  listen: "Reprendre",
+  restart: "Refaire",
+};
