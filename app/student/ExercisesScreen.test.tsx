@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { listMidiChords } from "@/music/exercises/quiz/notation";
 import { createQuestions } from "@/music/exercises/quiz/variant";
@@ -98,4 +98,15 @@ it("resumes a quiz at its first unanswered question", async () => {
   await pressControl("button", "Continue");
 
   expect(await screen.findByText("Question 2 of 12")).toBeOnTheScreen();
+});
+
+it("sounds the reference note before a note is sung", async () => {
+  const { device } = await openExercises();
+  await pressControl("tab", "Reading");
+  await pressControl("button", /Treble clef/);
+  await pressControl("radio", "Play or sing it");
+
+  await act(async () => fireEvent.press(screen.getByRole("radio", { name: "Voice" })));
+
+  expect(device.synth.playedNotes).toMatchObject([[{ midiNumber: 69 }]]);
 });

@@ -19,7 +19,7 @@ export function useRunnerLayout(): RunnerLayout {
   }
   const sizes =
     width >= TABLET_MIN_SIDE
-      ? { staffSpace: 12, pianoHeight: 160 }
+      ? { staffSpace: 15, pianoHeight: 160 }
       : { staffSpace: 9, pianoHeight: 120 };
   return { isSideBySide: false, isShort: false, ...sizes };
 }

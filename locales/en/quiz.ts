@@ -7,6 +7,7 @@ export const quiz = {
   byName: "Name it",
   byNotes: "Play it",
   byNotesOrVoice: "Play or sing it",
+  reference: "Ref. {{note}}",
   hearResponse: "Hear my answer",
   clearResponse: "Clear my answer",
   noAnswer: "No answer",

@@ -10,6 +10,7 @@ export const quiz: Translation<typeof en.quiz> = {
   byName: "Nommer",
   byNotes: "Jouer",
   byNotesOrVoice: "Jouer ou chanter",
+  reference: "Réf. {{note}}",
   hearResponse: "Écouter ma réponse",
   clearResponse: "Effacer ma réponse",
   noAnswer: "Pas de réponse",

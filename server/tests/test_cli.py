@@ -1,11 +1,13 @@
 import asyncio
 
 import pytest
+from sqlalchemy import select
 from typer.testing import CliRunner
 
 from tests.auth.requests import post_login
 from tests.factories import PASSWORD
 from tierce.cli import cli
+from tierce.models import YearRanking
 
 
 @pytest.fixture
@@ -46,6 +48,15 @@ async def test_create_admin_refuses_a_short_password(run_command):
     result = await run_command(*build_admin_arguments(password="short"))
 
     assert "password: String should have at least 10 characters" in result.output
+
+
+async def test_compute_grades_ranks_the_current_year(run_command, session_factory):
+    await run_command("compute-grades")
+
+    async with session_factory() as session:
+        ranking = (await session.scalars(select(YearRanking))).one()
+
+    assert ranking.starts_at <= ranking.computed_at < ranking.ends_at
 
 
 async def test_load_curriculum_installs_the_exercises(run_command, student_client):

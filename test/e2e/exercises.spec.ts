@@ -24,7 +24,7 @@ test.describe("a figured bass", () => {
     await expect(app.getText("one perfect fifth (F–C) to another (G–D)")).toBeVisible();
   });
 
-  test("MIDI chords fill the voices, and a fix changes one note", async ({ app, page }) => {
+  test("MIDI chords fill the voices, and a fix changes two notes", async ({ app, page }) => {
     await page.evaluate(() => window.midiKeyboard.setPlugged(true));
     await app.getControl("radio", "input:modes.midi").click();
     for (const [index, chord] of PARALLEL_FIFTHS_CHORDS.entries()) {
@@ -39,7 +39,7 @@ test.describe("a figured bass", () => {
 
     await app.pressButton("exercises:fix.show");
 
-    await expect(app.getText("1 note changes")).toBeVisible();
+    await expect(app.getText("2 notes change")).toBeVisible();
   });
 
   test("an attempt made offline is graded at once and stored once", async ({

@@ -82,3 +82,15 @@ for (const exerciseId of [
     await app.captureScreen(`exercises-${exerciseId.split("-")[0]}`);
   });
 }
+
+test("sight-singing by voice and MIDI", async ({ app, page, student }) => {
+  await app.signIn(student);
+  await openExercise(app, "noteReading-4");
+  await app.getControl("radio", "input:modes.voice").click();
+  await app.captureScreen("runner-voice");
+
+  await page.evaluate(() => window.midiKeyboard.setPlugged(true));
+  await app.getControl("radio", "input:modes.midi").click();
+  await page.evaluate(() => window.midiKeyboard.setPlugged(false));
+  await app.captureScreen("runner-midi-disconnected");
+});

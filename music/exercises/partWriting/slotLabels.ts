@@ -5,7 +5,7 @@ import { type FigureConvention, formatFigures } from "../../theory/figuredBass";
 import { formatFrenchLabel } from "../../theory/frenchLabel";
 import { formatKey, getKeyFifths } from "../../theory/key";
 
-export type SlotLabel = Pick<Annotation, "kind" | "text">;
+type SlotLabel = Pick<Annotation, "kind" | "text">;
 
 export function listSlotLabels(
   task: PartWritingTask,

@@ -1,4 +1,6 @@
 // The pitches and scores from which questions are built.
+import type { Schemas } from "@/types/resources";
+
 import type { ChordSequence, Passage } from "./question";
 import { getItem, sumBy } from "../../arrays";
 import type { Score } from "../../score/model";
@@ -21,10 +23,7 @@ const PITCH_NAME_PATTERN = /[A-G][#b]*\d/g;
 const RARE_SPELLINGS = ["E#", "B#", "Fb", "Cb"];
 
 /** Inclusive scientific pitch names. */
-export interface PitchRange {
-  readonly lowest: string;
-  readonly highest: string;
-}
+type PitchRange = Schemas["PitchRange"];
 
 /** Returns the naturals of `range`, and both spellings of its black keys. */
 export function listPitches(range: PitchRange): Pitch[] {

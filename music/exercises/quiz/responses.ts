@@ -82,7 +82,7 @@ function isValidResponse(value: unknown, { choices }: Question): boolean {
     typeof centsOffset === "number" &&
     Array.isArray(midiNumbers) &&
     midiNumbers.length > 0 &&
-    new Set(midiNumbers).size === midiNumbers.length &&
+    midiNumbers.length <= MAX_MIDI_NUMBER &&
     midiNumbers.every((item) => Number.isInteger(item) && item >= 0 && item <= MAX_MIDI_NUMBER)
   );
 }

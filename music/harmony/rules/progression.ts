@@ -1,7 +1,7 @@
 // The choice of chords in an open exercise.
 import { type Chord, isDominant, isOnDegree, isRootPosition } from "../../theory/chord";
 import { getInterval } from "../../theory/interval";
-import { formatPitchClass, type Pitch } from "../../theory/pitch";
+import { isSamePitchClass, type Pitch } from "../../theory/pitch";
 import { type CheckedSlot, findNote } from "../slot";
 import { createViolation, type Violation, type ViolationReason } from "../violation";
 
@@ -82,16 +82,24 @@ function isThirdRepetition(
   if (!first || !second) {
     return false;
   }
-  return [getChordLabel, formatWrittenPitchClasses].some((describe) =>
-    [second, first].every((checked) => describe(checked) === describe(third)),
+  const earlierFlags = listRepetitionFlags(first, second);
+  return listRepetitionFlags(second, third).some(
+    (isRepeated, index) => isRepeated && earlierFlags[index],
   );
 }
 
-function getChordLabel(checked: CheckedSlot): string | undefined {
-  return checked.harmony?.arrival.label;
+/** Returns whether `current` repeats the chord of `previous`, and its written pitch classes. */
+export function listRepetitionFlags(previous: CheckedSlot, current: CheckedSlot): boolean[] {
+  return [
+    previous.harmony?.arrival.label === current.harmony?.arrival.label,
+    includesWrittenTones(previous, current) && includesWrittenTones(current, previous),
+  ];
 }
 
-function formatWrittenPitchClasses({ slot, notes }: CheckedSlot): string {
-  const writtenNotes = notes.filter((note) => note.voice !== slot.givenNote?.voice);
-  return [...new Set(writtenNotes.map((note) => formatPitchClass(note.pitch)))].sort().join();
+/** Returns whether each pitch class that the student wrote in `other` is written in `checked`. */
+function includesWrittenTones(checked: CheckedSlot, other: CheckedSlot): boolean {
+  const givenVoice = checked.slot.givenNote?.voice;
+  const isWritten = (pitch: Pitch): boolean =>
+    checked.notes.some((note) => note.voice !== givenVoice && isSamePitchClass(note.pitch, pitch));
+  return other.notes.every(({ voice, pitch }) => voice === givenVoice || isWritten(pitch));
 }

@@ -1,10 +1,11 @@
 import * as fc from "fast-check";
 
 import { createFaultyVoicings } from "@/dev/sampleAnswers";
-import { EXERCISES } from "@/test/factories/exercises";
+import { EXERCISES, getExercise } from "@/test/factories/exercises";
 import { createExampleTask, parseVoicings } from "@/test/factories/harmony";
 
 import { findClosestRealisation } from "./closestRealisation";
+import { createOptionLookup } from "./slotOptions";
 import { listChangedNotes } from "../../exercises/partWriting/findings";
 import { gradePartWriting } from "../../exercises/partWriting/grading";
 import { createPartWritingTask } from "../../exercises/partWriting/variant";
@@ -55,6 +56,22 @@ it("suggests a fix that scores 100, whatever the notes", () => {
       },
     ),
     PROPERTY_OPTIONS,
+  );
+});
+
+it("suggests a fix that scores 100 for any choice of vocabulary chords", () => {
+  fc.assert(
+    fc.property(fc.nat(1000), (seed) => {
+      const task = createPartWritingTask(getExercise("voiceLeading-5").prompt, seed);
+      const random = createRandom(seed);
+      const answer = task.slots.map(
+        (slot) => random.pickItem(createOptionLookup(slot, {})(0)).voicing,
+      );
+
+      expect(gradePartWriting(task, findClosestRealisation(task, answer)).errors).toEqual([]);
+    }),
+    // With seed 62, different numerals repeat the same written pitch classes.
+    { numRuns: 5, examples: [[62]] },
   );
 });
 

@@ -13,6 +13,8 @@ import { getRangeCenterMidiNumber, VOICES, type Voicing } from "../voices";
 const OTHER_CHORD_PENALTY_SEMITONES = 100;
 /** How many equally close ways through a fully written slot are compared for smoothness. */
 const MAX_ALTERNATIVE_COUNT = 3;
+/** With more changes than this, comparing takes too long and the first completion is kept. */
+const MAX_COMPARED_CHANGE_COUNT = 5;
 
 /** The voicings from some slot to the end. */
 interface Completion {
@@ -79,12 +81,14 @@ function completePath(
     return { voicings: [], leapCost: 0 };
   }
   const spareChangeCount = maxChangeCount - (search.suffixChangeCounts[position + 1] ?? 0);
-  const isFullyWritten = countWrittenNotes(search, position) === VOICES.length;
+  const comparesAlternatives =
+    maxChangeCount <= MAX_COMPARED_CHANGE_COUNT &&
+    countWrittenNotes(search, position) === VOICES.length;
   const completions: Completion[] = [];
 
   for (let count = 0; count <= Math.min(spareChangeCount, VOICES.length); count++) {
     const remainingCount = maxChangeCount - count;
-    const maxCompletionCount = completions.length + (isFullyWritten ? MAX_ALTERNATIVE_COUNT : 1);
+    const maxCompletionCount = completions.length + MAX_ALTERNATIVE_COUNT;
     const nodes = listOptions(count)
       .map((option) => ({ option, previous }))
       .filter((node) => remainingCount >= (findOutcome(search, node)?.minChangeCount ?? 0));
@@ -95,6 +99,9 @@ function completePath(
           voicings: [node.option.voicing, ...rest.voicings],
           leapCost: computeLeapCost(node) + rest.leapCost,
         });
+      }
+      if (rest && !comparesAlternatives) {
+        return completions[0];
       }
       if (completions.length === maxCompletionCount) {
         break;

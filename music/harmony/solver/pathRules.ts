@@ -4,7 +4,12 @@ import { isCadentialSixFour } from "../../theory/chord";
 import { formatPitch } from "../../theory/pitch";
 import { checkSlot } from "../checkSlot";
 import { TRANSITION_RULES } from "../rules";
-import { findWrongProgression, isLinearSixFour, isPassingOrPedalBass } from "../rules/progression";
+import {
+  findWrongProgression,
+  isLinearSixFour,
+  isPassingOrPedalBass,
+  listRepetitionFlags,
+} from "../rules/progression";
 import type { CheckedSlot } from "../slot";
 import type { PartWritingTask } from "../task";
 import { createTransition } from "../transition";
@@ -25,13 +30,17 @@ export function isValidStep(task: PartWritingTask, node: PathNode): boolean {
   );
 }
 
-/** Summarises what the rules of later slots can still read of the slot before `node`. */
+/** Paths that end on one option with equal keys accept the same continuations. */
 export function getContextKey({ option, previous }: PathNode): string {
-  const previousLabel = previous?.option.candidate.arrival.label;
-  if (previous && isSixFour(option)) {
-    return `${previousLabel} ${formatPitch(previous.option.voicing.bass)}`;
+  if (!previous) {
+    return "";
   }
-  return previousLabel === option.candidate.arrival.label ? "repeated" : "";
+  const { checked, candidate, voicing } = previous.option;
+  const repetitionFlags = listRepetitionFlags(checked, option.checked);
+  const repetitionKey = repetitionFlags.includes(true) ? repetitionFlags.join() : "";
+  return isSixFour(option)
+    ? `${repetitionKey} ${candidate.arrival.label} ${formatPitch(voicing.bass)}`
+    : repetitionKey;
 }
 
 function isValidTransition(task: PartWritingTask, { option, previous }: PathNode): boolean {

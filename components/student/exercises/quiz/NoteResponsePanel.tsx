@@ -52,7 +52,7 @@ export default function NoteResponsePanel({
       <KeyRow>
         {referencePitch && (
           <Button
-            label={formatPitchName(referencePitch, noteNaming)}
+            label={t("reference", { note: formatPitchName(referencePitch, noteNaming) })}
             icon="volume-medium"
             variant="tonal"
             isCompact
