@@ -14,6 +14,7 @@ interface PitchCheckState {
   readonly notes: readonly CheckedNote[];
   /** The note to sing; -1 once every note has a result. */
   readonly currentIndex: number;
+  readonly lastSung?: { readonly target: TargetNote; readonly pitch: number };
 }
 
 export interface PitchCheck extends PitchCheckState {
@@ -37,7 +38,8 @@ function recordPitch(state: PitchCheckState, pitch: number): PitchCheckState {
   );
   const currentIndex =
     unsungIndices.find((index) => index > state.currentIndex) ?? unsungIndices[0] ?? -1;
-  return { ...state, notes, currentIndex };
+  const target = state.notes[state.currentIndex];
+  return { ...state, notes, currentIndex, lastSung: target && { target, pitch } };
 }
 
 export function usePitchCheck(initialMelody: Score): PitchCheck {

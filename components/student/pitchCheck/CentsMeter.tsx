@@ -18,6 +18,7 @@ const MAX_ANGLE_DEG = 54;
 const TICK_CENTS = Array.from({ length: 41 }, (_, index) => 2.5 * index - MAX_CENTS);
 const LABEL_STEP_CENTS = 25;
 const NEEDLE_LENGTH = 48;
+const NEEDLE_OVERHANG = 17;
 const SMOOTHING_MS = 80;
 
 function getScalePoint(cents: number, radius: number): Point {
@@ -94,9 +95,9 @@ const useStyles = createStyleHook(({ colors }) =>
     arm: {
       position: "absolute",
       left: PIVOT.x - 2.5,
-      top: PIVOT.y - RADIUS - NEEDLE_LENGTH / 2,
+      top: PIVOT.y - RADIUS - NEEDLE_OVERHANG,
       width: 5,
-      height: 2 * RADIUS + NEEDLE_LENGTH,
+      height: 2 * (RADIUS + NEEDLE_OVERHANG),
     },
     needle: { height: NEEDLE_LENGTH, borderRadius: 2.5, backgroundColor: colors.textPrimary },
   }),

@@ -20,7 +20,7 @@ type PitchInputProps = { check: PitchCheck; detection: PitchDetection; input: No
 
 /** The middle of the screen: the meter, another way to answer, or the final count. */
 export default function PitchInput({
-  check: { notes, currentIndex },
+  check: { notes, currentIndex, lastSung },
   detection,
   input,
 }: PitchInputProps): ReactNode {
@@ -62,5 +62,5 @@ export default function PitchInput({
       </Card>
     );
   }
-  return <PitchReading detection={detection} target={target} />;
+  return <PitchReading detection={detection} nextTarget={target} lastSung={lastSung} />;
 }

@@ -8,7 +8,8 @@ import StatusPill from "@/components/common/StatusPill";
 import { SPACING } from "@/constants/theme";
 import { type PitchDetection, useLivePitch } from "@/hooks/input/usePitchDetection";
 import { useLocale } from "@/hooks/useLocale";
-import { computeCentsOffset } from "@/music/detection/voice/intonation";
+import type { PitchCheck } from "@/hooks/usePitchCheck";
+import { computeCentsOffset, isSameSungNote } from "@/music/detection/voice/intonation";
 import type { TargetNote } from "@/music/pitchCheck/melody";
 import { getFrequencyHz } from "@/music/theory/frequency";
 import { formatNoteName, formatPitchName } from "@/music/theory/noteNames";
@@ -18,14 +19,25 @@ import { formatCents } from "@/utils/cents";
 import CentsMeter from "./CentsMeter";
 import { getVerdict } from "./verdict";
 
-type PitchReadingProps = { detection: PitchDetection; target: TargetNote };
+type PitchReadingProps = {
+  detection: PitchDetection;
+  nextTarget: TargetNote;
+  lastSung: PitchCheck["lastSung"];
+};
 
 /** The live meter. It alone renders when the pitch changes. */
-export default function PitchReading({ detection, target }: PitchReadingProps): ReactNode {
+export default function PitchReading({
+  detection,
+  nextTarget,
+  lastSung,
+}: PitchReadingProps): ReactNode {
   const { t } = useTranslation(["pitchCheck", "input"]);
   const { noteNaming } = useLocale();
   const referenceHz = useAppSelector((state) => state.preferences.referenceHz);
   const pitch = useLivePitch(detection);
+  // The meter stays on a judged note for as long as the singer holds it.
+  const isStillHeld = lastSung && pitch !== undefined && isSameSungNote(pitch, lastSung.pitch);
+  const target = isStillHeld ? lastSung.target : nextTarget;
   const cents = pitch === undefined ? undefined : computeCentsOffset(pitch, target.midiNumber);
   const frequency = Number(getFrequencyHz(pitch ?? target.midiNumber, referenceHz).toFixed(1));
 

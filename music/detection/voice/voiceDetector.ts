@@ -1,5 +1,6 @@
 import { sumBy } from "../../arrays";
 import { computeMedian } from "../signal";
+import { isSameSungNote } from "./intonation";
 import type { VoicedFrame } from "./noteBoundaries";
 import { NoteSegmenter } from "./noteSegmenter";
 import { PitchTracker } from "./pitchTracker";
@@ -10,8 +11,6 @@ const ATTACK_FRAME_COUNT = 10;
 const VIBRATO_CYCLE_FRAME_COUNT = 18;
 /** The same note counts again only after a breath or consonant of this length. */
 const MIN_SILENCE_FRAME_COUNT = 6;
-
-const SAME_NOTE_SEMITONES = 0.6;
 
 export interface VoiceListener {
   /** The current pitch, with vibrato averaged out, once per buffer; undefined in silence. */
@@ -55,7 +54,7 @@ export class VoiceDetector {
       return;
     }
     const pitch = computeSustainedPitch(openFrames.slice(ATTACK_FRAME_COUNT));
-    const isSameNote = Math.abs(pitch - this.lastHeldPitch) < SAME_NOTE_SEMITONES;
+    const isSameNote = isSameSungNote(pitch, this.lastHeldPitch);
     this.judgedNoteIndex = noteIndex;
     this.lastHeldPitch = pitch;
     if (!isSameNote) {

@@ -43,7 +43,7 @@ export default function EntryPanel({ entry, inputModes }: EntryPanelProps): Reac
         <InputModeSwitch input={{ ...input, setMode: selectMode }} />
       </KeyRow>
       <KeyRow>
-        {input.isMicrophoneMode && (
+        {input.isMicrophoneMode ? (
           <>
             <PanelKey
               label={t("exercises:runner.octaveDown")}
@@ -56,22 +56,25 @@ export default function EntryPanel({ entry, inputModes }: EntryPanelProps): Reac
               onPress={() => entry.shiftOctave(1)}
             />
           </>
+        ) : (
+          <>
+            <PanelKey
+              label={t("flat")}
+              symbol={[GLYPHS.accidentalFlat]}
+              onPress={() => entry.alterNote(-1)}
+            />
+            <PanelKey
+              label={t("natural")}
+              symbol={[GLYPHS.accidentalNatural]}
+              onPress={() => entry.alterNote(0)}
+            />
+            <PanelKey
+              label={t("sharp")}
+              symbol={[GLYPHS.accidentalSharp]}
+              onPress={() => entry.alterNote(1)}
+            />
+          </>
         )}
-        <PanelKey
-          label={t("flat")}
-          symbol={[GLYPHS.accidentalFlat]}
-          onPress={() => entry.alterNote(-1)}
-        />
-        <PanelKey
-          label={t("natural")}
-          symbol={[GLYPHS.accidentalNatural]}
-          onPress={() => entry.alterNote(0)}
-        />
-        <PanelKey
-          label={t("sharp")}
-          symbol={[GLYPHS.accidentalSharp]}
-          onPress={() => entry.alterNote(1)}
-        />
         <PanelKey
           label={t("undo")}
           symbol="arrow-undo-outline"
