@@ -3,7 +3,7 @@ import type { AxiosInstance } from "axios";
 import type { Schemas, ScoreSummary } from "@/types/resources";
 
 /** A score can be 10 MB, which takes longer than the default timeout on a slow connection. */
-const CONTENT_CONFIG = { timeout: 120_000 };
+export const CONTENT_CONFIG = { timeout: 120_000 };
 
 export async function fetchScoreSummaries(http: AxiosInstance): Promise<ScoreSummary[]> {
   return (await http.get<ScoreSummary[]>("/scores")).data;

@@ -14,6 +14,7 @@ export type SchoolStackParams = {
 export type TabParams = {
   ScoresTab: undefined;
   ExercisesTab: undefined;
+  HomeworkTab: undefined;
   SchoolTab: NavigatorScreenParams<SchoolStackParams> | undefined;
 };
 
@@ -24,6 +25,10 @@ export type RootStackParams = {
   ResetPassword: { identifier: string; isCodeSent: boolean };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ScoreEditor: { scoreId: string };
+  HomeworkDetail: { homeworkId: string };
+  /** With `homeworkId`, edits that homework. */
+  AssignHomework: { homeworkId: string } | undefined;
+  Correction: { submissionId: string };
   Thread: { id: string; classId: string; title: string };
   PitchCheck: undefined;
   ExerciseRunner: { exerciseId: string };

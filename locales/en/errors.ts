@@ -1,6 +1,8 @@
 export const errors = {
   accountInactive: "Account not active – contact the school",
+  emptyFile: "This file is empty.",
   forbidden: "Your account is not allowed to do this.",
+  homeworkHasSubmissions: "A student has already handed this in, so it cannot be deleted.",
   idConflict: "The school already has a different item with this reference.",
   identifierTaken: "This identifier is already in use.",
   invalidCode: "This code is wrong or has expired. Check it, or ask for a new one.",
@@ -11,6 +13,9 @@ export const errors = {
   notAMember: "You are no longer in this discussion’s class.",
   notFound: "This is no longer available.",
   rateLimited: "Too many tries. Wait a few minutes and try again.",
+  storageFull: "The school’s storage is full. Tell the school office.",
+  submissionChanged: "The student has handed in a new version. Your draft is kept.",
+  submissionLocked: "This homework is corrected and can no longer be changed.",
   timeout: "The school is taking too long to answer. Try again.",
   tooLarge: "This is too large to send.",
   unexpected: "Something went wrong. Try again in a moment.",

@@ -5,6 +5,8 @@ import os
 import signal
 import sys
 from contextlib import nullcontext
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Annotated
 
 import typer
@@ -30,8 +32,10 @@ def run_dev_server(
         if scratch
         else nullcontext(databases.get_database_url())
     )
-    with database as database_url:
+    with database as database_url, TemporaryDirectory() as scratch_directory:
         settings = build_dev_settings(database_url)
+        if scratch:
+            settings.media_directory = Path(scratch_directory)
         databases.create_missing_database(database_url)
         asyncio.run(refuse_real_school(database_url))
         databases.migrate_database(database_url)

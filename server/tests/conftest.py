@@ -16,11 +16,12 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def settings(database_url):
+def settings(database_url, tmp_path_factory):
     return Settings(
         database_url=database_url,
         secret_key="test-key-0123456789-abcdefghijklmnopqrstuvwxyz",
         bcrypt_cost=4,
+        media_directory=tmp_path_factory.mktemp("media"),
     )
 
 

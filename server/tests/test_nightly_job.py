@@ -57,8 +57,8 @@ async def test_job_deletes_only_expired_rows(
     assert {await count_rows(session_factory, type(row)) for row in rows} == {expected_count}
 
 
-async def test_scheduler_runs_a_missed_job_at_start_up(session_factory):
-    scheduler = create_scheduler(session_factory)
+async def test_scheduler_runs_a_missed_job_at_start_up(tmp_path, session_factory):
+    scheduler = create_scheduler(session_factory, tmp_path)
     executed = asyncio.Event()
     scheduler.add_listener(lambda _: executed.set(), EVENT_JOB_EXECUTED)
 

@@ -10,7 +10,9 @@ from tierce.chat.router import router as chat_router
 from tierce.chat.schemas import ClientFrame, ServerFrame
 from tierce.chat.socket_router import router as chat_socket_router
 from tierce.exercises.router import router as exercises_router
+from tierce.files.router import router as files_router
 from tierce.health.router import router as health_router
+from tierce.homework.router import router as homework_router
 from tierce.progress.router import router as progress_router
 from tierce.schemas import ErrorResponse
 from tierce.scores.router import router as scores_router
@@ -21,7 +23,9 @@ api_router.include_router(auth_router)
 api_router.include_router(chat_router)
 api_router.include_router(chat_socket_router)
 api_router.include_router(exercises_router)
+api_router.include_router(files_router)
 api_router.include_router(health_router)
+api_router.include_router(homework_router)
 api_router.include_router(progress_router)
 api_router.include_router(scores_router)
 api_router.include_router(users_router)

@@ -1,5 +1,6 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+from pathlib import Path
 from typing import Literal
 
 from pydantic import EmailStr, Field, SecretStr, field_validator
@@ -16,6 +17,8 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str
     bcrypt_cost: int = Field(default=12, ge=4, le=31)
+    # Uploaded files. All workers must share it.
+    media_directory: Path = Path("media")
 
 
 class Settings(DatabaseSettings):

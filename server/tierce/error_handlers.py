@@ -16,6 +16,8 @@ STATUS_BY_ERROR_TYPE: dict[type[errors.DomainError], HTTPStatus] = {
     errors.NotFoundError: HTTPStatus.NOT_FOUND,
     errors.ConflictError: HTTPStatus.CONFLICT,
     errors.RateLimitError: HTTPStatus.TOO_MANY_REQUESTS,
+    errors.TooLargeError: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    errors.StorageFullError: HTTPStatus.INSUFFICIENT_STORAGE,
 }
 
 

@@ -7,7 +7,9 @@ class ErrorCode(StrEnum):
     """Stable codes that the app translates in `locales/<language>/errors.ts`."""
 
     ACCOUNT_INACTIVE = "accountInactive"
+    EMPTY_FILE = "emptyFile"
     FORBIDDEN = "forbidden"
+    HOMEWORK_HAS_SUBMISSIONS = "homeworkHasSubmissions"
     ID_CONFLICT = "idConflict"
     IDENTIFIER_TAKEN = "identifierTaken"
     INVALID_CODE = "invalidCode"
@@ -17,6 +19,10 @@ class ErrorCode(StrEnum):
     NOT_A_MEMBER = "notAMember"
     NOT_FOUND = "notFound"
     RATE_LIMITED = "rateLimited"
+    STORAGE_FULL = "storageFull"
+    SUBMISSION_CHANGED = "submissionChanged"
+    SUBMISSION_LOCKED = "submissionLocked"
+    TOO_LARGE = "tooLarge"
 
 
 class DomainError(Exception):
@@ -47,6 +53,14 @@ class NotFoundError(DomainError):
 
 class ConflictError(DomainError):
     """The operation contradicts the stored state."""
+
+
+class TooLargeError(DomainError):
+    """An upload exceeds its size limit."""
+
+
+class StorageFullError(DomainError):
+    """The disk has no room for an upload."""
 
 
 class RateLimitError(DomainError):

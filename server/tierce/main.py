@@ -21,7 +21,7 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
-    scheduler = create_scheduler(session_factory)
+    scheduler = create_scheduler(session_factory, settings.media_directory)
     chat_hub = ChatHub(engine)
     install_log_redaction()
 

@@ -3,7 +3,7 @@ import { AxiosError, HttpStatusCode, isAxiosError } from "axios";
 import type { Schemas } from "@/types/resources";
 
 /** A key of `locales/<language>/errors.ts`. */
-export type ErrorCode = Schemas["ErrorCode"] | "network" | "timeout" | "tooLarge" | "unexpected";
+export type ErrorCode = Schemas["ErrorCode"] | "network" | "timeout" | "unexpected";
 
 /** A failed request, as a serialisable value. */
 export interface ApiError {

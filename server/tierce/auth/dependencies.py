@@ -36,3 +36,4 @@ def require_role(role: Role) -> Callable[[User], Awaitable[User]]:
 
 
 CurrentStudent = Annotated[User, Depends(require_role(Role.STUDENT))]
+CurrentTeacher = Annotated[User, Depends(require_role(Role.TEACHER))]

@@ -4,6 +4,8 @@ from tierce.models.auth import CodePurpose, DeviceSession, PasswordCode, RateLim
 from tierce.models.base import Base
 from tierce.models.chat import Message, MessageReport, MessageState, Thread, ThreadRead
 from tierce.models.exercises import Attempt, Exercise, ExerciseFamily
+from tierce.models.files import StoredFile
+from tierce.models.homework import Homework, HomeworkDraft, HomeworkStudent, Submission
 from tierce.models.progress import YearGrade, YearRanking
 from tierce.models.school import CohortScope, SchoolSettings
 from tierce.models.scores import Score
@@ -18,6 +20,9 @@ __all__ = [
     "DeviceSession",
     "Exercise",
     "ExerciseFamily",
+    "Homework",
+    "HomeworkDraft",
+    "HomeworkStudent",
     "Message",
     "MessageReport",
     "MessageState",
@@ -27,6 +32,8 @@ __all__ = [
     "SchoolClass",
     "SchoolSettings",
     "Score",
+    "StoredFile",
+    "Submission",
     "Thread",
     "ThreadRead",
     "User",
