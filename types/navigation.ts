@@ -6,6 +6,7 @@ import type { AttemptCreate } from "./resources";
 /** The screens of the School tab, which keep the tab bar. */
 export type SchoolStackParams = {
   School: undefined;
+  Book: undefined;
   Discussions: undefined;
   Progress: undefined;
   Settings: undefined;
