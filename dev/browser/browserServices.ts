@@ -3,6 +3,7 @@ import type { DeviceServices } from "@/services/device/types";
 
 import BrowserKeyListener from "./BrowserKeyListener";
 import { browserConnectivity } from "./connectivity";
+import { browserDateTimePicker } from "./dateTimePicker";
 import { browserDocumentPicker, browserFileSharing, browserPrinter } from "./documents";
 import { createBrowserFileStorage } from "./fileStorage";
 import { browserMicrophone } from "./microphone";
@@ -14,6 +15,7 @@ export function createBrowserServices(): DeviceServices {
   return {
     ...phoneServices,
     connectivity: browserConnectivity,
+    dateTimePicker: browserDateTimePicker,
     documentPicker: browserDocumentPicker,
     fileSharing: browserFileSharing,
     fileStorage: createBrowserFileStorage(),

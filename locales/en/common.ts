@@ -4,6 +4,7 @@ export const common = {
   cancel: "Cancel",
   close: "Close",
   discard: "Discard",
+  done: "Done",
   loading: "Loading",
   retry: "Retry",
   today: "Today",

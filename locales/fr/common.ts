@@ -7,6 +7,7 @@ export const common: Translation<typeof en.common> = {
   cancel: "Annuler",
   close: "Fermer",
   discard: "Abandonner",
+  done: "Terminé",
   loading: "Chargement",
   retry: "Réessayer",
   today: "Aujourd’hui",

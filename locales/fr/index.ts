@@ -5,6 +5,7 @@ export { editor } from "./editor";
 export { errors } from "./errors";
 export { exercises } from "./exercises";
 export { harmony } from "./harmony";
+export { homework } from "./homework";
 export { input } from "./input";
 export { notation } from "./notation";
 export { outbox } from "./outbox";

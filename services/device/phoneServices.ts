@@ -5,6 +5,7 @@ import { v4 } from "uuid";
 import { PhoneMicrophone } from "./audio/phoneMicrophone";
 import { PianoSynth } from "./audio/pianoSynth";
 import { createConnectivity } from "./connectivity";
+import { dateTimePicker } from "./dateTime/dateTimePicker";
 import { createDocumentPicker } from "./documents/documentPicker";
 import { fileSharing } from "./documents/fileSharing";
 import { printer } from "./documents/printer";
@@ -24,6 +25,7 @@ export function createPhoneServices(): DeviceServices {
   return {
     connectivity: createConnectivity(),
     createId: () => v4({ random: getRandomValues(new Uint8Array(UUID_BYTE_COUNT)) }),
+    dateTimePicker,
     documentPicker: createDocumentPicker(),
     fileSharing,
     fileStorage,

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 
 import type { Microphone, Synth } from "./audio/types";
+import type { DateTimePicker } from "./dateTime/types";
 import type { DocumentPicker, FileSharing, Printer } from "./documents/types";
 import type { MidiInput } from "./midi/types";
 
@@ -56,6 +57,7 @@ export interface DeviceServices {
   readonly connectivity: Connectivity;
   readonly createId: () => string;
   readonly createSocket: (url: string) => WebSocket;
+  readonly dateTimePicker: DateTimePicker;
   readonly documentPicker: DocumentPicker;
   readonly fileSharing: FileSharing;
   readonly fileStorage: FileStorage;

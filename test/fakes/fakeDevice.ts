@@ -48,6 +48,7 @@ export function createFakeDevice() {
     createId: randomUUID,
     // A socket that never opens.
     createSocket: () => ({ close: () => undefined }),
+    dateTimePicker: { isDialog: false, Picker: () => null },
     documentPicker: new FakeDocumentPicker(),
     fileSharing: new FakeFileSharing(),
     fileStorage: new FakeStorage(),

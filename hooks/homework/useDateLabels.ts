@@ -1,0 +1,19 @@
+import { format, isThisYear } from "date-fns";
+
+import { useLocale } from "../useLocale";
+
+interface DateLabels {
+  /** "6 March". */
+  formatDay: (date: string) => string;
+  /** "Friday 6 March, 18:00". */
+  formatDayAndTime: (date: string) => string;
+}
+
+export function useDateLabels(): DateLabels {
+  const { dateLocale: locale } = useLocale();
+  const getDayPattern = (date: string): string => (isThisYear(date) ? "d MMMM" : "d MMM y");
+  return {
+    formatDay: (date) => format(date, getDayPattern(date), { locale }),
+    formatDayAndTime: (date) => format(date, `EEEE ${getDayPattern(date)}, HH:mm`, { locale }),
+  };
+}
