@@ -19,4 +19,5 @@ export const errors = {
   timeout: "The school is taking too long to answer. Try again.",
   tooLarge: "This is too large to send.",
   unexpected: "Something went wrong. Try again in a moment.",
+  wrongPassword: "Your current password is incorrect.",
 } as const;

@@ -22,4 +22,5 @@ export const errors: Translation<typeof en.errors> = {
   timeout: "L’école met trop de temps à répondre. Réessayez.",
   tooLarge: "C’est trop volumineux pour être envoyé.",
   unexpected: "Une erreur est survenue. Réessayez dans un instant.",
+  wrongPassword: "Votre mot de passe actuel est incorrect.",
 };

@@ -6,9 +6,11 @@ from fastapi import APIRouter, FastAPI
 from pydantic.json_schema import models_json_schema
 
 from tierce.auth.router import router as auth_router
+from tierce.book.router import router as book_router
 from tierce.chat.router import router as chat_router
 from tierce.chat.schemas import ClientFrame, ServerFrame
 from tierce.chat.socket_router import router as chat_socket_router
+from tierce.diagnostics.router import router as diagnostics_router
 from tierce.exercises.router import router as exercises_router
 from tierce.files.router import router as files_router
 from tierce.health.router import router as health_router
@@ -20,8 +22,10 @@ from tierce.users.router import router as users_router
 
 api_router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
 api_router.include_router(auth_router)
+api_router.include_router(book_router)
 api_router.include_router(chat_router)
 api_router.include_router(chat_socket_router)
+api_router.include_router(diagnostics_router)
 api_router.include_router(exercises_router)
 api_router.include_router(files_router)
 api_router.include_router(health_router)

@@ -23,6 +23,7 @@ class ErrorCode(StrEnum):
     SUBMISSION_CHANGED = "submissionChanged"
     SUBMISSION_LOCKED = "submissionLocked"
     TOO_LARGE = "tooLarge"
+    WRONG_PASSWORD = "wrongPassword"
 
 
 class DomainError(Exception):

@@ -3,6 +3,7 @@
 from sqlalchemy import func, select
 
 from dev.demo.attempts import create_attempts
+from dev.demo.book import create_book_activity
 from dev.demo.discussions import create_discussions
 from dev.demo.people import DEMO_MARKER_CLASS_ID, create_people
 from dev.demo.scores import create_scores
@@ -20,6 +21,7 @@ async def load_demo_school(settings: Settings) -> None:
             return
         people = await create_people(session, settings)
         create_scores(session, people)
+        await create_book_activity(session, settings)
         await create_attempts(session, people)
         await create_discussions(session, people)
 

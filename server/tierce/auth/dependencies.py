@@ -2,11 +2,13 @@
 
 from collections.abc import Awaitable, Callable
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from tierce.auth.service import resolve_access_token
+from tierce.auth.service import get_active_session_user
+from tierce.auth.tokens import decode_access_token
 from tierce.dependencies import AppSettings, DatabaseSession
 from tierce.errors import AuthenticationError, ErrorCode, ForbiddenError
 from tierce.models import Role, User
@@ -15,14 +17,20 @@ bearer_scheme = HTTPBearer(auto_error=False)
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
+async def get_device_session_id(settings: AppSettings, bearer: BearerCredentials) -> UUID:
+    """Decode the access token. `get_active_session_user` checks that it is not revoked."""
+    if bearer is None:
+        raise AuthenticationError(ErrorCode.INVALID_TOKEN, "Authorization header is missing")
+    return decode_access_token(bearer.credentials, settings.secret_key).device_session_id
+
+
 async def get_current_user(
     session: DatabaseSession, settings: AppSettings, bearer: BearerCredentials
 ) -> User:
-    if bearer is None:
-        raise AuthenticationError(ErrorCode.INVALID_TOKEN, "Authorization header is missing")
-    return await resolve_access_token(session, settings, bearer.credentials)
+    return await get_active_session_user(session, await get_device_session_id(settings, bearer))
 
 
+CurrentDeviceSessionId = Annotated[UUID, Depends(get_device_session_id)]
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 

@@ -2,8 +2,10 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks, Response
 
-from tierce.auth import credentials, password_reset, service
+from tierce.auth import credentials, password_change, password_reset, service
+from tierce.auth.dependencies import CurrentDeviceSessionId
 from tierce.auth.schemas import (
+    ChangePasswordRequest,
     ForgotPasswordRequest,
     LoginRequest,
     RefreshRequest,
@@ -71,3 +73,14 @@ async def reset_password(
     user = await password_reset.reset_password(session_factory, settings, body)
     await credentials.reset_sign_in_limits(session, user.identifier, client_address)
     return await service.start_device_session(session, settings, user)
+
+
+@router.post("/password", status_code=HTTPStatus.NO_CONTENT)
+async def change_password(
+    body: ChangePasswordRequest,
+    session_factory: AppSessionFactory,
+    settings: AppSettings,
+    device_session_id: CurrentDeviceSessionId,
+) -> None:
+    """Change the caller's password and sign out their other devices."""
+    await password_change.change_password(session_factory, settings, device_session_id, body)

@@ -31,6 +31,11 @@ class ResetPasswordRequest(ApiModel):
     password: NewPassword
 
 
+class ChangePasswordRequest(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
 class TokenResponse(ApiModel):
     access_token: str
     refresh_token: str

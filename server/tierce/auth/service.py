@@ -49,7 +49,11 @@ async def refresh_device_session(
 
 async def resolve_access_token(session: AsyncSession, settings: Settings, token: str) -> User:
     claims = decode_access_token(token, settings.secret_key)
-    user = await _get_session_user(session, claims.device_session_id)
+    return await get_active_session_user(session, claims.device_session_id)
+
+
+async def get_active_session_user(session: AsyncSession, device_session_id: UUID) -> User:
+    user = await _get_session_user(session, device_session_id)
     if not user.active:
         # 401 makes the app refresh, and the refresh's 403 tells it why the session ended.
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, "the account has active=false")

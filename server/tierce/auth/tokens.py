@@ -1,4 +1,4 @@
-"""JSON Web Tokens. Both kinds name a `DeviceSession`, which is what makes them revocable."""
+"""JSON Web Tokens. Each kind names a `DeviceSession`, which is what makes it revocable."""
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -12,6 +12,7 @@ from tierce.errors import AuthenticationError, ErrorCode
 
 ALGORITHM = "HS256"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+VIDEO_TOKEN_LIFETIME = timedelta(hours=6)
 
 
 @dataclass(frozen=True)
@@ -32,6 +33,12 @@ def encode_refresh_token(device_session_id: UUID, secret_key: SecretStr) -> str:
     return jwt.encode(claims, secret_key.get_secret_value(), ALGORITHM)
 
 
+def encode_video_token(device_session_id: UUID, video_id: UUID, secret_key: SecretStr) -> str:
+    expires_at = datetime.now(UTC) + VIDEO_TOKEN_LIFETIME
+    claims = {"aud": f"video:{video_id}", "sub": str(device_session_id), "exp": expires_at}
+    return jwt.encode(claims, secret_key.get_secret_value(), ALGORITHM)
+
+
 def decode_access_token(token: str, secret_key: SecretStr) -> AccessClaims:
     claims = _decode_claims(token, "access", secret_key)
     return AccessClaims(UUID(claims["sub"]), datetime.fromtimestamp(claims["exp"], UTC))
@@ -40,6 +47,11 @@ def decode_access_token(token: str, secret_key: SecretStr) -> AccessClaims:
 def decode_refresh_token(token: str, secret_key: SecretStr) -> UUID:
     """Return the id of the token's `DeviceSession`."""
     return UUID(_decode_claims(token, "refresh", secret_key)["sub"])
+
+
+def decode_video_token(token: str, video_id: UUID, secret_key: SecretStr) -> UUID:
+    """Return the id of the token's `DeviceSession`, if the token was issued for `video_id`."""
+    return UUID(_decode_claims(token, f"video:{video_id}", secret_key)["sub"])
 
 
 def _decode_claims(token: str, audience: str, secret_key: SecretStr) -> dict[str, Any]:

@@ -5,6 +5,7 @@ from pathlib import Path
 from pydantic import TypeAdapter
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tierce.curriculum.starter_book import install_starter_book
 from tierce.exercises.schemas import ExerciseResponse
 from tierce.models import Exercise
 
@@ -18,6 +19,11 @@ def read_exercises() -> list[ExerciseResponse]:
 
 
 async def install_curriculum(session: AsyncSession) -> None:
+    await _install_exercises(session)
+    await install_starter_book(session)
+
+
+async def _install_exercises(session: AsyncSession) -> None:
     """Insert new exercises and update changed ones. Unchanged rows are not written."""
     for exercise in read_exercises():
         await session.merge(

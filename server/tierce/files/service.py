@@ -3,9 +3,10 @@ from uuid import UUID
 from sqlalchemy import Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tierce.book.service import select_published_chapters
 from tierce.errors import NotFoundError
 from tierce.homework.visibility import select_visible_homework, select_visible_submissions
-from tierce.models import Homework, StoredFile, Submission, User
+from tierce.models import Chapter, Homework, StoredFile, Submission, User
 
 
 def select_visible_files(viewer: User) -> Select[StoredFile]:
@@ -13,6 +14,7 @@ def select_visible_files(viewer: User) -> Select[StoredFile]:
     submissions = select_visible_submissions(viewer)
     conditions = [
         StoredFile.uploader_id == viewer.id,
+        select_published_chapters().where(Chapter.video_id == StoredFile.id).exists(),
         select_visible_homework(viewer).where(Homework.attachment_id == StoredFile.id).exists(),
         submissions.where(Submission.file_id == StoredFile.id).exists(),
         submissions.where(Submission.annotated_file_id == StoredFile.id).exists(),

@@ -2,7 +2,9 @@
 
 from tierce.models.auth import CodePurpose, DeviceSession, PasswordCode, RateLimitCounter
 from tierce.models.base import Base
+from tierce.models.book import Chapter, ChapterExample, ChapterRead, InstalledStarterChapter
 from tierce.models.chat import Message, MessageReport, MessageState, Thread, ThreadRead
+from tierce.models.diagnostics import CrashGroup
 from tierce.models.exercises import Attempt, Exercise, ExerciseFamily
 from tierce.models.files import StoredFile
 from tierce.models.homework import Homework, HomeworkDraft, HomeworkStudent, Submission
@@ -14,15 +16,20 @@ from tierce.models.users import ClassTeacher, Role, SchoolClass, User
 __all__ = [
     "Attempt",
     "Base",
+    "Chapter",
+    "ChapterExample",
+    "ChapterRead",
     "ClassTeacher",
     "CodePurpose",
     "CohortScope",
+    "CrashGroup",
     "DeviceSession",
     "Exercise",
     "ExerciseFamily",
     "Homework",
     "HomeworkDraft",
     "HomeworkStudent",
+    "InstalledStarterChapter",
     "Message",
     "MessageReport",
     "MessageState",

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tierce.models import DeviceSession, PasswordCode, RateLimitCounter, YearRanking
+from tierce.models import CrashGroup, DeviceSession, PasswordCode, RateLimitCounter, YearRanking
 from tierce.progress.ranking import compute_grades, lock_rankings
 from tierce.school.service import get_school_settings
 
@@ -23,7 +23,7 @@ async def run_nightly_job_if_due(session: AsyncSession, now: datetime) -> bool:
         return False
 
     await compute_grades(session, now)
-    for model in (DeviceSession, PasswordCode, RateLimitCounter):
+    for model in (CrashGroup, DeviceSession, PasswordCode, RateLimitCounter):
         await session.execute(delete(model).where(model.expires_at <= now))
     return True
 
