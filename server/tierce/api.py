@@ -18,6 +18,8 @@ from tierce.homework.router import router as homework_router
 from tierce.progress.router import router as progress_router
 from tierce.schemas import ErrorResponse
 from tierce.scores.router import router as scores_router
+from tierce.students.router import router as students_router
+from tierce.timetable.router import router as timetable_router
 from tierce.users.router import router as users_router
 
 api_router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
@@ -32,6 +34,8 @@ api_router.include_router(health_router)
 api_router.include_router(homework_router)
 api_router.include_router(progress_router)
 api_router.include_router(scores_router)
+api_router.include_router(students_router)
+api_router.include_router(timetable_router)
 api_router.include_router(users_router)
 
 

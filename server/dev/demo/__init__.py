@@ -7,6 +7,7 @@ from dev.demo.book import create_book_activity
 from dev.demo.discussions import create_discussions
 from dev.demo.people import DEMO_MARKER_CLASS_ID, create_people
 from dev.demo.scores import create_scores
+from dev.demo.timetable import create_timetable
 from tierce.config import Settings
 from tierce.curriculum.loader import install_curriculum
 from tierce.database import open_transaction
@@ -20,6 +21,7 @@ async def load_demo_school(settings: Settings) -> None:
         if await session.get(SchoolClass, DEMO_MARKER_CLASS_ID):
             return
         people = await create_people(session, settings)
+        await create_timetable(session, people)
         create_scores(session, people)
         await create_book_activity(session, settings)
         await create_attempts(session, people)

@@ -15,7 +15,8 @@ from tierce.school.schemas import SchoolSettingsFields
 from tierce.school.school_year import get_school_year
 
 ACCOUNTS_PATH = Path(__file__).parents[3] / "dev" / "accounts.json"
-CLASS_NAMES = ["Harmony I", "Harmony II"]
+# Preparatory has no sessions, homework or discussions, so its student shows the empty states.
+CLASS_NAMES = ["Harmony I", "Harmony II", "Preparatory"]
 
 
 @dataclass(frozen=True)

@@ -7,9 +7,9 @@ from sqlalchemy.orm import aliased
 
 from tierce.chat.message_views import build_message_response
 from tierce.chat.schemas import ThreadCreate, ThreadResponse
-from tierce.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from tierce.errors import ConflictError, ErrorCode, NotFoundError
 from tierce.models import Message, Thread, ThreadRead, User
-from tierce.users.visibility import select_visible_class_ids
+from tierce.users.visibility import check_class_membership, select_visible_class_ids
 
 # The app shows "99+", so counting further back would only cost time.
 MAX_UNREAD_COUNT = 100
@@ -61,8 +61,7 @@ async def list_threads(session: AsyncSession, viewer: User) -> list[ThreadRespon
 
 async def create_thread(session: AsyncSession, user: User, fields: ThreadCreate) -> None:
     """Idempotent by `fields.id`."""
-    if fields.class_id not in set(await session.scalars(select_visible_class_ids(user))):
-        raise ForbiddenError(ErrorCode.FORBIDDEN, f"not a member of class_id={fields.class_id}")
+    await check_class_membership(session, user, fields.class_id)
     values = fields.model_dump(by_alias=False) | {"created_by": user.id}
     await session.execute(insert(Thread).values(values).on_conflict_do_nothing())
     if (await session.get_one(Thread, fields.id)).created_by != user.id:

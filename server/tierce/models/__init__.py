@@ -11,6 +11,7 @@ from tierce.models.homework import Homework, HomeworkDraft, HomeworkStudent, Sub
 from tierce.models.progress import YearGrade, YearRanking
 from tierce.models.school import CohortScope, SchoolSettings
 from tierce.models.scores import Score
+from tierce.models.timetable import ClassSession
 from tierce.models.users import ClassTeacher, Role, SchoolClass, User
 
 __all__ = [
@@ -19,6 +20,7 @@ __all__ = [
     "Chapter",
     "ChapterExample",
     "ChapterRead",
+    "ClassSession",
     "ClassTeacher",
     "CodePurpose",
     "CohortScope",

@@ -49,7 +49,7 @@ async def get_progress(session: AsyncSession, viewer: User, student_id: UUID) ->
         exercise_count=exercise_count,
         year_grade=YearGradeResponse.model_validate(year_grade) if year_grade else None,
         weekly_scores=await _list_weekly_scores(session, is_counted, school.time_zone),
-        frequent_errors=await _list_frequent_errors(session, is_counted),
+        frequent_errors=await list_frequent_errors(session, is_counted),
     )
 
 
@@ -73,7 +73,7 @@ async def _list_weekly_scores(
     return [WeeklyScoreResponse.model_validate(row._asdict()) for row in rows]
 
 
-async def _list_frequent_errors(
+async def list_frequent_errors(
     session: AsyncSession, is_counted: ColumnElement[bool]
 ) -> list[FrequentErrorResponse]:
     errors = func.jsonb_array_elements(Attempt.errors).table_valued(column("value", JSONB))

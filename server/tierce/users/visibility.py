@@ -3,7 +3,9 @@
 from uuid import UUID
 
 from sqlalchemy import CompoundSelect, Select, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from tierce.errors import ErrorCode, ForbiddenError
 from tierce.models import ClassTeacher, Role, User
 
 
@@ -29,3 +31,8 @@ def select_class_member_ids(class_id: UUID) -> CompoundSelect[UUID]:
     return active_user_ids.where(User.class_id == class_id).union_all(
         active_user_ids.join(ClassTeacher).where(ClassTeacher.class_id == class_id)
     )
+
+
+async def check_class_membership(session: AsyncSession, user: User, class_id: UUID) -> None:
+    if class_id not in set(await session.scalars(select_visible_class_ids(user))):
+        raise ForbiddenError(ErrorCode.FORBIDDEN, f"not a member of class_id={class_id}")
