@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import type { FigureConvention } from "@/music/theory/figuredBass";
 import type { NoteNaming } from "@/music/theory/noteNames";
+import { useAppSelector } from "@/store/hooks";
 import type { Language } from "@/types/resources";
 
 export interface Locale {
@@ -21,5 +22,7 @@ const LOCALES: Record<Language, Locale> = {
 
 /** Returns the current language and its conventions for music and dates. */
 export function useLocale(): Locale {
-  return LOCALES[useTranslation().i18n.language as Language];
+  const locale = LOCALES[useTranslation().i18n.language as Language];
+  const noteNaming = useAppSelector((state) => state.preferences.noteNaming);
+  return noteNaming ? { ...locale, noteNaming } : locale;
 }

@@ -38,3 +38,10 @@ export async function postResetPassword(
 ): Promise<TokenResponse> {
   return (await http.post<TokenResponse>("/auth/reset", body)).data;
 }
+
+export async function postPasswordChange(
+  http: AxiosInstance,
+  body: Schemas["ChangePasswordRequest"],
+): Promise<void> {
+  await http.post("/auth/password", body);
+}

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from "@/services/device/types";
 
+import { startBookSync } from "./book/bookSync";
 import { startChatConnection } from "./chat/chatConnection";
 import { startDeviceListeners } from "./connectivity";
 import { startOutboxProcessor } from "./outbox/processor";
@@ -12,4 +13,5 @@ export const BACKGROUND_TASKS: readonly ((context: StoreContext) => Unsubscribe)
   startChatConnection,
   startOutboxProcessor,
   startScoreSync,
+  startBookSync,
 ];

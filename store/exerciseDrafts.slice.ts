@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { AttemptCreate } from "@/types/resources";
 
+import type { UnsentWork } from "./unsentWork";
+
 /** An unfinished answer. */
 export type ExerciseDraft = Pick<AttemptCreate, "exerciseId" | "seed" | "answer" | "durationSec">;
 
@@ -21,3 +23,7 @@ export const exerciseDraftsSlice = createSlice({
 });
 
 export const { saveExerciseDraft, deleteExerciseDraft } = exerciseDraftsSlice.actions;
+
+export const unsentExerciseDrafts: UnsentWork<typeof initialState> = {
+  countItems: ({ byExerciseId }) => Object.keys(byExerciseId).length,
+};

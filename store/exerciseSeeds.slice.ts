@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { AttemptCreate } from "@/types/resources";
 
+import type { UnsentWork } from "./unsentWork";
+
 /** More than any exercise has transpositions. */
 const MAX_RECENT_SEED_COUNT = 16;
 
@@ -21,3 +23,9 @@ export const exerciseSeedsSlice = createSlice({
 });
 
 export const { markSeedUsed } = exerciseSeedsSlice.actions;
+
+/** The seeds are a history and not work, so a sign-out keeps none. */
+export const unsentExerciseSeeds: UnsentWork<typeof initialState> = {
+  countItems: () => 0,
+  pruneState: () => initialState,
+};

@@ -7,13 +7,14 @@ import { api } from "@/services/http/api";
 import { BACKGROUND_TASKS } from "./backgroundTasks";
 import { postNotice } from "./notices.slice";
 import { createPersistedReducer, listCacheKeys } from "./persistence/persistedReducer";
+import { removeSyncedData } from "./signOut";
 import type { AppDispatch, RootState, StoreContext, StoreDependencies } from "./types";
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export interface OpenedStore {
   readonly store: AppStore;
-  /** Stops background work and writes pending changes. After a sign-out it also deletes caches. */
+  /** Stops background work and writes pending changes. A sign-out keeps only unsent work. */
   closeStore(options: { isSignedOut: boolean }): Promise<void>;
 }
 
@@ -39,6 +40,9 @@ export async function openStore(dependencies: StoreDependencies): Promise<Opened
     store,
     async closeStore({ isSignedOut }) {
       subscriptions.forEach((unsubscribe) => unsubscribe());
+      if (isSignedOut) {
+        await store.dispatch(removeSyncedData());
+      }
       persistor.pause();
       await persistor.flush();
       store.dispatch(api.util.resetApiState());

@@ -1,11 +1,14 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { STANDARD_REFERENCE_HZ } from "@/music/theory/frequency";
+import type { NoteNaming } from "@/music/theory/noteNames";
 import type { Language } from "@/types/resources";
 
 /** Settings of the phone, shared by its accounts and in force before sign-in. */
 export interface Preferences {
   language: Language | "system";
+  /** Until the user chooses, it follows the language. */
+  noteNaming?: NoteNaming;
   appearance: "light" | "dark" | "system";
   /** The frequency of A4, for detection and playback. */
   referenceHz: number;

@@ -7,9 +7,13 @@ import type { AttemptCreate } from "./resources";
 export type SchoolStackParams = {
   School: undefined;
   Book: undefined;
+  Chapter: RootStackParams["Chapter"];
   Discussions: undefined;
   Progress: undefined;
   Settings: undefined;
+  ChangePassword: undefined;
+  Privacy: undefined;
+  Credits: undefined;
 };
 
 export type TabParams = {
@@ -31,6 +35,8 @@ export type RootStackParams = {
   AssignHomework: { homeworkId: string } | undefined;
   Correction: { submissionId: string };
   Thread: { id: string; classId: string; title: string };
+  /** Also in the School stack. A rule card opens this one, so that Back returns to the card. */
+  Chapter: { chapterId: string };
   PitchCheck: undefined;
   ExerciseRunner: { exerciseId: string };
   ExerciseResult: { attempt: AttemptCreate; attemptNumber?: number; previousBestScore?: number };

@@ -4,7 +4,12 @@ import type { ReactNode } from "react";
 import { useAccount } from "@/context/SessionContext";
 import type { SchoolStackParams } from "@/types/navigation";
 
+import BookScreen from "./BookScreen";
+import ChangePasswordScreen from "./ChangePasswordScreen";
+import ChapterScreen from "./ChapterScreen";
+import CreditsScreen from "./CreditsScreen";
 import DiscussionsScreen from "./DiscussionsScreen";
+import PrivacyScreen from "./PrivacyScreen";
 import SchoolScreen from "./SchoolScreen";
 import SettingsScreen from "./SettingsScreen";
 import { SCREEN_OPTIONS } from "../navigation/navigators";
@@ -20,6 +25,11 @@ export default function SchoolNavigator(): ReactNode {
       {isStudent && <SchoolStack.Screen name="Progress" component={ProgressScreen} />}
       <SchoolStack.Screen name="Settings" component={SettingsScreen} />
       <SchoolStack.Screen name="Discussions" component={DiscussionsScreen} />
+      <SchoolStack.Screen name="Book" component={BookScreen} />
+      <SchoolStack.Screen name="Chapter" component={ChapterScreen} />
+      <SchoolStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <SchoolStack.Screen name="Privacy" component={PrivacyScreen} />
+      <SchoolStack.Screen name="Credits" component={CreditsScreen} />
     </SchoolStack.Navigator>
   );
 }

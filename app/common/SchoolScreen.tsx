@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import BookCard from "@/components/book/BookCard";
 import DiscussionsCard from "@/components/chat/DiscussionsCard";
 import AppBar from "@/components/common/AppBar";
 import Card from "@/components/common/Card";
@@ -24,6 +25,7 @@ export default function SchoolScreen({ navigation }: SchoolScreenProps<"School">
       </AppBar>
       <OfflineBanner />
       <ScrollContent>
+        <BookCard onOpen={() => navigation.navigate("Book")} />
         <DiscussionsCard onOpen={() => navigation.navigate("Discussions")} />
         {role === "student" && (
           <Card isFlush>

@@ -4,6 +4,7 @@ import ExerciseResultScreen from "./ExerciseResultScreen";
 import ExerciseRunnerScreen from "./ExerciseRunnerScreen";
 import PitchCheckScreen from "./PitchCheckScreen";
 import StudentTabs from "./StudentTabs";
+import ChapterScreen from "../common/ChapterScreen";
 import ScoreEditorScreen from "../common/ScoreEditorScreen";
 import ThreadScreen from "../common/ThreadScreen";
 import { RootStack, SCREEN_OPTIONS } from "../navigation/navigators";
@@ -24,6 +25,7 @@ export default function StudentNavigator(): ReactNode {
         component={ScoreEditorScreen}
         options={{ gestureEnabled: false }}
       />
+      <RootStack.Screen name="Chapter" component={ChapterScreen} />
       <RootStack.Screen name="Thread" component={ThreadScreen} />
       <RootStack.Screen name="PitchCheck" component={PitchCheckScreen} />
     </RootStack.Navigator>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import TeacherTabs from "./TeacherTabs";
+import ChapterScreen from "../common/ChapterScreen";
 import ScoreEditorScreen from "../common/ScoreEditorScreen";
 import ThreadScreen from "../common/ThreadScreen";
 import { RootStack, SCREEN_OPTIONS } from "../navigation/navigators";
@@ -14,6 +15,7 @@ export default function TeacherNavigator(): ReactNode {
         component={ScoreEditorScreen}
         options={{ gestureEnabled: false }}
       />
+      <RootStack.Screen name="Chapter" component={ChapterScreen} />
       <RootStack.Screen name="Thread" component={ThreadScreen} />
     </RootStack.Navigator>
   );

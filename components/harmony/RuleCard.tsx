@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import RuleChapterLink from "@/components/book/RuleChapterLink";
 import AppText from "@/components/common/AppText";
 import { useLocale } from "@/hooks/useLocale";
 import { isAdvice, type Violation } from "@/music/harmony/violation";
@@ -34,6 +35,7 @@ export default function RuleCard({
         </AppText>
       )}
       {children}
+      <RuleChapterLink ruleId={violation.rule} />
     </FindingCard>
   );
 }

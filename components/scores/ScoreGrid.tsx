@@ -9,6 +9,7 @@ import TextField from "@/components/common/TextField";
 import { SPACING } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import type { ScoreRecord } from "@/store/scores/scores.slice";
+import { normalizeText } from "@/utils/searchText";
 
 import ScoreCard from "./ScoreCard";
 
@@ -86,16 +87,6 @@ export default function ScoreGrid({
       />
     </>
   );
-}
-
-/** Removes case and accents, and reads "œ" as "oe". */
-function normalizeText(text: string): string {
-  return text
-    .trim()
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replaceAll("œ", "oe");
 }
 
 const styles = StyleSheet.create({

@@ -5,12 +5,12 @@ import Button from "@/components/common/Button";
 import ConfirmDialog from "@/components/common/ConfirmDialog";
 import { useSessionManager } from "@/context/SessionContext";
 import { useAppSelector } from "@/store/hooks";
-import { selectOutboxItems } from "@/store/outbox/outbox.slice";
+import { selectUnsentCount } from "@/store/signOut";
 
 export default function SignOutButton(): ReactNode {
   const { t } = useTranslation("settings");
   const manager = useSessionManager();
-  const unsentCount = useAppSelector(selectOutboxItems).length;
+  const unsentCount = useAppSelector(selectUnsentCount);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function signOut(): void {

@@ -8,6 +8,7 @@ import { browserDocumentPicker, browserFileSharing, browserPrinter } from "./doc
 import { createBrowserFileStorage } from "./fileStorage";
 import { browserMicrophone } from "./microphone";
 import { createBrowserMidiInput } from "./midiInput";
+import { browserUncaughtErrors } from "./uncaughtErrors";
 
 /** The phone's services, with a stand-in for each one that has no browser form. */
 export function createBrowserServices(): DeviceServices {
@@ -26,5 +27,6 @@ export function createBrowserServices(): DeviceServices {
     microphone: browserMicrophone,
     midiInput: createBrowserMidiInput(),
     secureStorage: phoneServices.keyValueStorage,
+    uncaughtErrors: browserUncaughtErrors,
   };
 }

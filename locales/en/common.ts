@@ -28,6 +28,12 @@ export const common = {
     student: "Student",
     teacher: "Teacher",
   },
+  recovery: {
+    title: "Tierce ran into a problem",
+    hint: "Your saved work is safe on this phone.",
+    restart: "Reopen Tierce",
+    signOutHint: "If it happens again, sign out and sign back in.",
+  },
   storage: {
     readFailedTitle: "Your saved work could not be opened",
     readFailedHint: "Nothing was changed. Try again, or restart the phone.",

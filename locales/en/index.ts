@@ -1,4 +1,6 @@
+export { about } from "./about";
 export { auth } from "./auth";
+export { book } from "./book";
 export { chat } from "./chat";
 export { common } from "./common";
 export { editor } from "./editor";

@@ -5,6 +5,7 @@ export const outbox = {
   kinds: {
     message: "Message",
     messageReport: "Message report",
+    chapterRead: "Chapter read mark",
     threadRead: "Read marker",
     attempt: "Exercise attempt",
     score: "Score",

@@ -31,6 +31,12 @@ export const common: Translation<typeof en.common> = {
     student: "Élève",
     teacher: "Professeur",
   },
+  recovery: {
+    title: "Tierce a rencontré un problème",
+    hint: "Votre travail enregistré est intact sur ce téléphone.",
+    restart: "Rouvrir Tierce",
+    signOutHint: "Si cela se reproduit, déconnectez-vous puis reconnectez-vous.",
+  },
   storage: {
     readFailedTitle: "Impossible d’ouvrir votre travail enregistré",
     readFailedHint: "Rien n’a été modifié. Réessayez ou redémarrez le téléphone.",

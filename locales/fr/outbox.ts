@@ -8,6 +8,7 @@ export const outbox: Translation<typeof en.outbox> = {
   kinds: {
     message: "Message",
     messageReport: "Signalement",
+    chapterRead: "Lecture d’un chapitre",
     threadRead: "Marque de lecture",
     attempt: "Tentative d’exercice",
     score: "Partition",

@@ -17,6 +17,8 @@ import { lifecycle } from "./lifecycle";
 import { createPhoneMidiInput } from "./midi/phoneMidiInput";
 import { secureStorage } from "./secureStorage";
 import type { DeviceServices } from "./types";
+import { uncaughtErrors } from "./uncaughtErrors";
+import VideoSurface from "./VideoSurface";
 
 const UUID_BYTE_COUNT = 16;
 
@@ -40,5 +42,7 @@ export function createPhoneServices(): DeviceServices {
     midiInput: createPhoneMidiInput(),
     secureStorage,
     synth: new PianoSynth(),
+    uncaughtErrors,
+    VideoSurface,
   };
 }

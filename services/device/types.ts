@@ -52,6 +52,22 @@ export interface Haptics {
   playEffect(effect: HapticEffect): void;
 }
 
+export interface UncaughtErrors {
+  /** A fatal error ends the app once the promise of `listener` has settled. */
+  subscribe(listener: (error: unknown) => Promise<void>): Unsubscribe;
+}
+
+export type VideoStatus = "buffering" | "ready" | "failed";
+
+export interface VideoSurfaceProps {
+  readonly url: string;
+  /** Where playback starts once the video has loaded; later changes have no effect. */
+  readonly startSec: number;
+  /** Playback pauses when this becomes false. */
+  readonly isActive: boolean;
+  readonly onStatusChange: (status: VideoStatus, positionSec: number) => void;
+}
+
 /** What the app needs from the device. An entry point passes the implementations to `AppRoot`. */
 export interface DeviceServices {
   readonly connectivity: Connectivity;
@@ -72,4 +88,7 @@ export interface DeviceServices {
   readonly midiInput: MidiInput;
   readonly secureStorage: SecureStorage;
   readonly synth: Synth;
+  readonly uncaughtErrors: UncaughtErrors;
+  /** Streams a video, with the system's controls. */
+  readonly VideoSurface: ComponentType<VideoSurfaceProps>;
 }

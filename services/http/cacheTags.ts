@@ -1,2 +1,9 @@
 /** The groups of cached responses that a write can invalidate. */
-export const CACHE_TAGS = ["Attempts", "Homework", "Messages", "Submission", "Threads"] as const;
+export const CACHE_TAGS = [
+  "Attempts",
+  "ChapterReads",
+  "Homework",
+  "Messages",
+  "Submission",
+  "Threads",
+] as const;

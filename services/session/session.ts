@@ -38,6 +38,10 @@ export class Session implements TokenSource {
     return this.credentials.accessToken;
   }
 
+  hasEnded(): boolean {
+    return this.isEnded;
+  }
+
   /** Concurrent callers share one request. */
   refreshTokens(): Promise<void> {
     this.pendingRefresh ??= this.requestTokens().finally(() => (this.pendingRefresh = undefined));

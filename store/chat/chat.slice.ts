@@ -4,6 +4,8 @@ import type { ReadMarker } from "@/services/chat.service";
 import type { ErrorCode } from "@/services/http/apiError";
 import type { OutgoingMessage } from "@/types/resources";
 
+import type { UnsentWork } from "../unsentWork";
+
 export interface UnsentMessage extends OutgoingMessage {
   /** Set once the server has refused the message; until then it is pending. */
   readonly errorCode?: ErrorCode;
@@ -54,3 +56,13 @@ export const {
   removeRefusedMessage,
   addReportedMessage,
 } = chatSlice.actions;
+
+export const unsentChatTexts: UnsentWork<ChatState> = {
+  countItems: ({ draftsByThreadId, refusedMessages }) =>
+    Object.values(draftsByThreadId).filter(Boolean).length + refusedMessages.length,
+  pruneState: ({ draftsByThreadId, refusedMessages }) => ({
+    ...initialState,
+    draftsByThreadId,
+    refusedMessages,
+  }),
+};

@@ -1,12 +1,16 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { ChapterReadMark } from "@/services/book.service";
 import type { ReadMarker } from "@/services/chat.service";
 import type { ErrorCode } from "@/services/http/apiError";
 import type { AttemptCreate, OutgoingMessage } from "@/types/resources";
 
+import type { UnsentWork } from "../unsentWork";
+
 /** The payload of each kind of queued write. `handlers.ts` has one handler for each. */
 export interface OutboxPayloads {
   attempt: AttemptCreate;
+  chapterRead: ChapterReadMark;
   message: OutgoingMessage;
   messageReport: { messageId: string };
   threadRead: ReadMarker;
@@ -56,3 +60,10 @@ export const outboxSlice = createSlice({
 
 export const { enqueueItem, removeItem, setItemFailure } = outboxSlice.actions;
 export const { selectOutboxItems, selectNextItem, selectIsQueued } = outboxSlice.selectors;
+
+/** The scores slice counts its own uploads, and a thread's read marker is not the user's act. */
+const UNCOUNTED_KINDS: readonly OutboxKind[] = ["score", "threadRead"];
+
+export const unsentOutboxItems: UnsentWork<typeof initialState> = {
+  countItems: ({ items }) => items.filter(({ kind }) => !UNCOUNTED_KINDS.includes(kind)).length,
+};

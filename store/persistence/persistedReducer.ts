@@ -9,12 +9,11 @@ import {
 
 import type { KeyValueStorage } from "@/services/device/types";
 
-import { type SliceName, SLICES, type StorageScope } from "../slices";
+import { findUnsentWork, SLICE_NAMES, type SliceName, SLICES, type StorageScope } from "../slices";
 import type { RootState } from "../types";
+import { pruneAccountSlices } from "../unsentWork";
 import { MIGRATIONS, STORAGE_VERSION } from "./migrations";
 import { QUERY_CACHE_CONFIG } from "./queryCache";
-
-const SLICE_NAMES = Object.keys(SLICES) as SliceName[];
 
 export interface PersistenceOptions {
   readonly storage: KeyValueStorage;
@@ -46,8 +45,17 @@ function findStorageKey(name: SliceName, userId: string | undefined): string | u
   return userId && scope !== "memory" ? getAccountKey(userId, name) : undefined;
 }
 
+function createPrunableReducer(name: SliceName): Reducer {
+  const reducer = SLICES[name].reducer as Reducer<unknown>;
+  const unsentWork = findUnsentWork(name);
+  return (state: unknown, action) =>
+    unsentWork?.pruneState && pruneAccountSlices.match(action)
+      ? unsentWork.pruneState(state)
+      : reducer(state, action);
+}
+
 function persistSlice(name: SliceName, options: PersistenceOptions): Reducer {
-  const reducer = SLICES[name].reducer as Reducer;
+  const reducer = createPrunableReducer(name);
   const key = findStorageKey(name, options.userId);
   if (!key) {
     return reducer;

@@ -6,7 +6,7 @@ import type { RootState } from "../types";
 /** Leaves room for JSON escaping, so that the stored value stays under 1 MB. */
 const MAX_CACHE_CHARACTERS = 700_000;
 /** Kept before any other response, because the app must work offline with them. */
-const ESSENTIAL_ENDPOINTS = ["listExercises", "summarizeAttempts"];
+const ESSENTIAL_ENDPOINTS = ["listExercises", "listReadChapterIds", "summarizeAttempts"];
 
 type Queries = RootState["api"]["queries"];
 type Query = Queries[string];

@@ -7,23 +7,6 @@ import { type FileVersion, removeRecord, selectScoreRecord, setRecord } from "./
 
 const PREVIEW_MEASURE_COUNT = 4;
 
-const lastTasks = new Map<string, Promise<unknown>>();
-
-/** Runs `task` after the earlier tasks of the same score, so its file and record change together. */
-export function runExclusive<Result>(
-  scoreId: string,
-  task: () => Promise<Result>,
-): Promise<Result> {
-  const result = (lastTasks.get(scoreId) ?? Promise.resolve()).then(task);
-  const settled = Promise.allSettled([result]).then(() => {
-    if (lastTasks.get(scoreId) === settled) {
-      lastTasks.delete(scoreId);
-    }
-  });
-  lastTasks.set(scoreId, settled);
-  return result;
-}
-
 function getPath(
   { session }: StoreDependencies,
   scoreId: string,

@@ -12,6 +12,7 @@ import {
   sendScoreDeletion,
 } from "@/services/scores.service";
 import type { Schemas } from "@/types/resources";
+import { runExclusive } from "@/utils/runExclusive";
 
 import { selectIsOnline } from "../connectivity";
 import { postNotice } from "../notices.slice";
@@ -23,7 +24,7 @@ import {
   selectOutboxItems,
 } from "../outbox/outbox.slice";
 import type { AppThunk, RootState, StoreContext } from "../types";
-import { readScoreFile, removeScoreFiles, runExclusive, writeScoreFile } from "./scoreFiles";
+import { readScoreFile, removeScoreFiles, writeScoreFile } from "./scoreFiles";
 import {
   mergeSummaries,
   type ScoreRecord,

@@ -2,6 +2,8 @@ import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolki
 
 import type { ScoreSummary } from "@/types/resources";
 
+import type { UnsentWork } from "../unsentWork";
+
 /** Identifies the content of a score's file on this phone. */
 export interface FileVersion {
   readonly saveId: string;
@@ -73,3 +75,14 @@ export const scoresSlice = createSlice({
 
 export const { setDeviceId, setRecord, removeRecord, mergeSummaries } = scoresSlice.actions;
 export const { selectScoreRecord, selectScoreRecords } = scoresSlice.selectors;
+
+export const unsentScores: UnsentWork<ScoresState> = {
+  countItems: ({ byId }) =>
+    Object.values(byId).filter(({ syncState }) => syncState !== "synced").length,
+  // `removeSyncedScoreFiles` has run, so only an unsent score still has a file.
+  pruneState: ({ byId, deviceId }) => ({
+    ...initialState,
+    deviceId,
+    byId: Object.fromEntries(Object.entries(byId).filter(([, record]) => record.file)),
+  }),
+};

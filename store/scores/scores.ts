@@ -1,5 +1,6 @@
 // What screens do with scores. Each change is stored on the phone first, and works offline.
 import type { Score } from "@/music/score/model";
+import { runExclusive } from "@/utils/runExclusive";
 
 import { enqueueItem } from "../outbox/outbox.slice";
 import type { AppThunk } from "../types";
@@ -8,10 +9,9 @@ import {
   readScoreFile,
   recordEdit,
   removeScoreFiles,
-  runExclusive,
   writeScoreFile,
 } from "./scoreFiles";
-import { selectScoreRecord } from "./scores.slice";
+import { selectScoreRecord, selectScoreRecords } from "./scores.slice";
 import { cancelScoreUploads, downloadScore, needsDownload, queueScoreUpload } from "./scoreSync";
 
 export const MAX_TITLE_LENGTH = 120;
@@ -112,4 +112,19 @@ export function deleteScore(scoreId: string): AppThunk<Promise<void>> {
       dispatch(enqueueItem({ id: device.createId(), kind: "scoreDeletion", payload }));
       await dispatch(removeScoreFiles(scoreId));
     });
+}
+
+/** Removes from the phone every score whose latest content the server has. */
+export function removeSyncedScoreFiles(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const { id } of selectScoreRecords(getState())) {
+      await runExclusive(id, async () => {
+        // Reading the file reveals an edit that its record missed.
+        await Promise.allSettled([dispatch(readScoreFile(id))]);
+        if (selectScoreRecord(getState(), id)?.syncState === "synced") {
+          await dispatch(removeScoreFiles(id));
+        }
+      });
+    }
+  };
 }

@@ -62,5 +62,7 @@ export function createFakeDevice() {
     midiInput: new FakeMidiInput(),
     secureStorage: new FakeStorage(),
     synth: new FakeSynth(),
+    uncaughtErrors: { subscribe: () => () => undefined },
+    VideoSurface: () => null,
   };
 }

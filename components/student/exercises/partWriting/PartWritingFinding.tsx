@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import RuleChapterLink from "@/components/book/RuleChapterLink";
 import AppText from "@/components/common/AppText";
 import Button from "@/components/common/Button";
 import FindingCard from "@/components/harmony/FindingCard";
@@ -78,6 +79,7 @@ export default function PartWritingFinding({
     >
       <AppText color="textSecondary">{t("partWriting.incompleteHint")}</AppText>
       {actions}
+      <RuleChapterLink ruleId={violation.rule} />
     </FindingCard>
   );
 }
