@@ -43,3 +43,12 @@ export function groupBy<Item, GroupKey>(
   });
   return groups;
 }
+
+/** Returns the index of the first item with the least value, or -1 if there is no item. */
+export function findMinIndex<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  const values = items.map(getValue);
+  return values.indexOf(Math.min(...values));
+}

@@ -1,12 +1,17 @@
+import type { AxiosInstance } from "axios";
+
 import type { Homework, Schemas, Submission, SubmissionSummary } from "@/types/resources";
 
+import type { UploadConfig } from "./files.service";
 import { api } from "./http/api";
 import { CONTENT_CONFIG } from "./scores.service";
 
+/** Of instructions, and of a correction's comment. */
+export const MAX_LONG_TEXT_LENGTH = 5000;
 /** A response with MusicXML can be megabytes long, so it leaves the cache soon after its screen. */
 const CONTENT_LIFETIME_SEC = 60;
 
-export const homeworkApi = api.injectEndpoints({
+const homeworkApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Last due first. A student's items have `submission`; a teacher's have `counts`. */
     listHomework: build.query<Homework[], void>({
@@ -33,14 +38,6 @@ export const homeworkApi = api.injectEndpoints({
     }),
     deleteHomework: build.mutation<void, string>({
       query: (homeworkId) => ({ method: "DELETE", url: `/homework/${homeworkId}` }),
-      invalidatesTags: ["Homework"],
-    }),
-    saveHomeworkDraft: build.mutation<void, Schemas["DraftSave"] & { homeworkId: string }>({
-      query: ({ homeworkId, ...data }) => ({
-        method: "PUT",
-        url: `/homework/${homeworkId}/draft`,
-        data,
-      }),
       invalidatesTags: ["Homework"],
     }),
     /** The submissions that await the teacher's correction, oldest first. */
@@ -76,9 +73,34 @@ export const {
   useListRecipientsQuery,
   useSaveHomeworkMutation,
   useDeleteHomeworkMutation,
-  useSaveHomeworkDraftMutation,
   useListPendingSubmissionsQuery,
   useListStudentSubmissionsQuery,
   useGetSubmissionQuery,
   useSaveCorrectionMutation,
 } = homeworkApi;
+
+export const selectHomeworkList = homeworkApi.endpoints.listHomework.select();
+
+export async function fetchHomeworkScore(
+  http: AxiosInstance,
+  homeworkId: string,
+): Promise<Schemas["HomeworkScore"]> {
+  const url = `/homework/${homeworkId}/score`;
+  return (await http.get<Schemas["HomeworkScore"]>(url, CONTENT_CONFIG)).data;
+}
+
+export async function putHomeworkDraft(
+  http: AxiosInstance,
+  homeworkId: string,
+  draft: Schemas["DraftSave"],
+): Promise<void> {
+  await http.put(`/homework/${homeworkId}/draft`, draft);
+}
+
+export async function postSubmission(
+  http: AxiosInstance,
+  submission: Schemas["SubmissionCreate"],
+  config: UploadConfig,
+): Promise<void> {
+  await http.post("/submissions", submission, { ...CONTENT_CONFIG, ...config });
+}

@@ -4,6 +4,7 @@ import { bookSlice } from "./book/book.slice";
 import { chatSlice, unsentChatTexts } from "./chat/chat.slice";
 import { exerciseDraftsSlice, unsentExerciseDrafts } from "./exerciseDrafts.slice";
 import { exerciseSeedsSlice, unsentExerciseSeeds } from "./exerciseSeeds.slice";
+import { teacherDraftsSlice, unsentTeacherDrafts } from "./homework/teacherDrafts.slice";
 import { noticesSlice } from "./notices.slice";
 import { outboxSlice, unsentOutboxItems } from "./outbox/outbox.slice";
 import { preferencesSlice } from "./preferences.slice";
@@ -41,6 +42,7 @@ export const SLICES = {
   outbox: { reducer: outboxSlice.reducer, scope: "account", unsentWork: unsentOutboxItems },
   preferences: { reducer: preferencesSlice.reducer, scope: "device" },
   scores: { reducer: scoresSlice.reducer, scope: "account", unsentWork: unsentScores },
+  teacherDrafts: { reducer: teacherDraftsSlice.reducer, scope: "account", unsentWork: unsentTeacherDrafts },
 } as const satisfies Record<string, SliceDefinition>;
 
 export type SliceName = keyof typeof SLICES;

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { AttemptCreate } from "./resources";
+import type { AttemptCreate, Homework } from "./resources";
 
 /** The screens of the School tab, which keep the tab bar. */
 export type SchoolStackParams = {
@@ -31,8 +31,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ScoreEditor: { scoreId: string };
   HomeworkDetail: { homeworkId: string };
-  /** With `homeworkId`, edits that homework. */
-  AssignHomework: { homeworkId: string } | undefined;
+  /** With parameters, edits that homework. */
+  AssignHomework: { homework: Homework; studentIds: string[] } | undefined;
   Correction: { submissionId: string };
   Thread: { id: string; classId: string; title: string };
   /** Also in the School stack. A rule card opens this one, so that Back returns to the card. */

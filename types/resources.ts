@@ -24,3 +24,4 @@ export type QuizPrompt = Exclude<ExercisePrompt, PartWritingPrompt>;
 export type Message = Schemas["MessageResponse"];
 export type OutgoingMessage = Omit<Schemas["SendFrame"], "type">;
 export type Thread = Schemas["ThreadResponse"];
+export type Student = Schemas["StudentResponse"];

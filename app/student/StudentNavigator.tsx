@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import ExerciseResultScreen from "./ExerciseResultScreen";
 import ExerciseRunnerScreen from "./ExerciseRunnerScreen";
+import HomeworkDetailScreen from "./HomeworkDetailScreen";
 import PitchCheckScreen from "./PitchCheckScreen";
 import StudentTabs from "./StudentTabs";
 import ChapterScreen from "../common/ChapterScreen";
@@ -26,6 +27,7 @@ export default function StudentNavigator(): ReactNode {
         options={{ gestureEnabled: false }}
       />
       <RootStack.Screen name="Chapter" component={ChapterScreen} />
+      <RootStack.Screen name="HomeworkDetail" component={HomeworkDetailScreen} />
       <RootStack.Screen name="Thread" component={ThreadScreen} />
       <RootStack.Screen name="PitchCheck" component={PitchCheckScreen} />
     </RootStack.Navigator>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import ExercisesScreen from "./ExercisesScreen";
+import HomeworkScreen from "./HomeworkScreen";
 import SchoolNavigator from "../common/SchoolNavigator";
 import ScoresScreen from "../common/ScoresScreen";
 import { createTabOptions, renderTabBar, SCREEN_OPTIONS, Tabs } from "../navigation/navigators";
@@ -19,6 +20,11 @@ export default function StudentTabs(): ReactNode {
         name="ExercisesTab"
         component={ExercisesScreen}
         options={createTabOptions(t("tabs.exercises"), "checkbox")}
+      />
+      <Tabs.Screen
+        name="HomeworkTab"
+        component={HomeworkScreen}
+        options={createTabOptions(t("tabs.homework"), "document-text")}
       />
       <Tabs.Screen
         name="SchoolTab"

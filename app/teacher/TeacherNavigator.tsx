@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
 
+import AssignedHomeworkScreen from "./AssignedHomeworkScreen";
+import AssignHomeworkScreen from "./AssignHomeworkScreen";
+import CorrectionScreen from "./CorrectionScreen";
 import TeacherTabs from "./TeacherTabs";
 import ChapterScreen from "../common/ChapterScreen";
 import ScoreEditorScreen from "../common/ScoreEditorScreen";
@@ -16,6 +19,13 @@ export default function TeacherNavigator(): ReactNode {
         options={{ gestureEnabled: false }}
       />
       <RootStack.Screen name="Chapter" component={ChapterScreen} />
+      <RootStack.Screen name="HomeworkDetail" component={AssignedHomeworkScreen} />
+      <RootStack.Screen name="AssignHomework" component={AssignHomeworkScreen} />
+      <RootStack.Screen
+        name="Correction"
+        component={CorrectionScreen}
+        options={{ gestureEnabled: false }}
+      />
       <RootStack.Screen name="Thread" component={ThreadScreen} />
     </RootStack.Navigator>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import TeacherHomeworkScreen from "./TeacherHomeworkScreen";
 import SchoolNavigator from "../common/SchoolNavigator";
 import ScoresScreen from "../common/ScoresScreen";
 import { createTabOptions, renderTabBar, SCREEN_OPTIONS, Tabs } from "../navigation/navigators";
@@ -9,6 +10,11 @@ export default function TeacherTabs(): ReactNode {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="HomeworkTab"
+        component={TeacherHomeworkScreen}
+        options={createTabOptions(t("tabs.homework"), "document-text")}
+      />
       <Tabs.Screen
         name="ScoresTab"
         component={ScoresScreen}

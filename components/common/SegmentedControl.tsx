@@ -5,9 +5,10 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from "@/constants/theme";
 import { createStyleHook } from "@/context/ThemeContext";
 
 import AppText from "./AppText";
+import Icon, { type IconName } from "./Icon";
 import Touchable from "./Touchable";
 
-export type Option<Value> = { value: Value; label: string };
+export type Option<Value> = { value: Value; label: string; icon?: IconName };
 
 type SegmentedControlProps<Value> = {
   label: string;
@@ -27,19 +28,25 @@ export default function SegmentedControl<Value extends string | number>({
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
+        const color = isSelected ? "textPrimary" : "textMuted";
         return (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              option.icon && styles.iconSegment,
+              isSelected && styles.selected,
+            ]}
           >
+            {option.icon && <Icon name={option.icon} size={18} color={color} />}
             <AppText
-              variant="label"
-              color={isSelected ? "textPrimary" : "textMuted"}
+              variant={option.icon ? "micro" : "label"}
+              color={color}
               isCompact
-              style={styles.label}
+              style={!option.icon && styles.label}
             >
               {option.label}
             </AppText>
@@ -68,6 +75,7 @@ const useStyles = createStyleHook(({ colors }) =>
       borderWidth: 2,
       borderColor: colors.surfaceMuted,
     },
+    iconSegment: { paddingHorizontal: 0 },
     selected: { backgroundColor: colors.selectedSegment },
     label: { fontSize: 13 },
   }),

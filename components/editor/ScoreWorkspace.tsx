@@ -97,6 +97,7 @@ export default function ScoreWorkspace({ scoreId, opened }: ScoreWorkspaceProps)
         <EditorSheet
           {...panelProps}
           name={sheet}
+          scoreId={scoreId}
           playback={playback}
           zoomPercent={zoomPercent}
           onZoom={setZoomPercent}

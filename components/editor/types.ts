@@ -11,6 +11,7 @@ export type SheetName =
   | "rename"
   | "shortcuts"
   | "staff"
+  | "submit"
   | "tempo"
   | "text"
   | "transpose";

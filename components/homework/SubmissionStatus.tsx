@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import StatusPill from "@/components/common/StatusPill";
 import type { SubmissionSummary } from "@/types/resources";
 
 import MarkText from "./MarkText";
+import SubmissionPill from "./SubmissionPill";
 
 type SubmissionStatusProps = { submission: SubmissionSummary };
 
@@ -12,11 +11,10 @@ type SubmissionStatusProps = { submission: SubmissionSummary };
 export default function SubmissionStatus({
   submission: { status, isLate, mark },
 }: SubmissionStatusProps): ReactNode {
-  const { t } = useTranslation("homework");
   return (
     <>
-      {status === "submitted" && <StatusPill label={t("status.submitted")} tone="info" />}
-      {isLate && <StatusPill label={t("status.late")} tone="danger" />}
+      {status === "submitted" && <SubmissionPill status="submitted" />}
+      {isLate && <SubmissionPill status="late" />}
       {mark !== null && <MarkText mark={mark} />}
     </>
   );

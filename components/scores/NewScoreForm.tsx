@@ -16,12 +16,15 @@ import KeyPicker from "./KeyPicker";
 import MetreRow from "./MetreRow";
 import PickupRow from "./PickupRow";
 
-type NewScoreFormProps = { onCreate: (score: Score) => void };
+type NewScoreFormProps = { defaultTitle?: string; onCreate: (score: Score) => void };
 
-export default function NewScoreForm({ onCreate }: NewScoreFormProps): ReactNode {
+export default function NewScoreForm({
+  defaultTitle = "",
+  onCreate,
+}: NewScoreFormProps): ReactNode {
   const { t } = useTranslation("scores");
   const { figureConvention } = useLocale();
-  const [title, setTitle] = useState("");
+  const [title, setTitle] = useState(defaultTitle);
   const [templateId, setTemplateId] = useState<TemplateId>("fourPart");
   const [key, setKey] = useState(parseKey("C"));
   const [timeSignature, setTimeSignature] = useState(parseTimeSignature("4/4"));

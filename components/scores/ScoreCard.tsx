@@ -12,6 +12,7 @@ import IconButton from "@/components/common/IconButton";
 import StatusPill from "@/components/common/StatusPill";
 import Touchable from "@/components/common/Touchable";
 import ScoreThumbnail from "@/components/score/ScoreThumbnail";
+import ScoreHomeworkPill from "@/components/student/homework/ScoreHomeworkPill";
 import { SPACING } from "@/constants/theme";
 import { createStyleHook } from "@/context/ThemeContext";
 import { useScorePreview } from "@/hooks/scores/useScorePreview";
@@ -70,11 +71,12 @@ export default function ScoreCard({ record, onOpen, onOpenMenu }: ScoreCardProps
             {formatEditDate(new Date(record.updatedAt))}
           </AppText>
         </View>
-        {record.isConflictCopy && (
-          <View style={styles.pill}>
+        <View style={styles.pill}>
+          {record.isConflictCopy && (
             <StatusPill label={t("conflictCopy")} tone="warning" icon="copy-outline" />
-          </View>
-        )}
+          )}
+          <ScoreHomeworkPill scoreId={record.id} />
+        </View>
       </Touchable>
       <View style={styles.menu}>
         <IconButton

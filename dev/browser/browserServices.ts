@@ -20,6 +20,7 @@ export function createBrowserServices(): DeviceServices {
     documentPicker: browserDocumentPicker,
     fileSharing: browserFileSharing,
     fileStorage: createBrowserFileStorage(),
+    fileViewer: { viewFile: browserFileSharing.shareFile },
     haptics: { playEffect: () => undefined },
     HardwareKeyListener: BrowserKeyListener,
     keepScreenAwake: () => () => undefined,

@@ -59,7 +59,7 @@ export function useScoreExport(): ScoreExport {
   };
 }
 
-function containsNotes({ measures }: Score): boolean {
+export function containsNotes({ measures }: Score): boolean {
   return measures.some(({ staves }) =>
     staves.some(({ voices }) => voices.flat().some(({ notes }) => notes.length > 0)),
   );

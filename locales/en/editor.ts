@@ -63,6 +63,7 @@ export const editor = {
     transpose: "Transp.",
   },
   sheets: {
+    submit: "Submit as homework",
     analysisKey: "Key of the analysis",
     menu: "Score options",
     playback: "Playback",

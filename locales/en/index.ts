@@ -3,6 +3,7 @@ export { auth } from "./auth";
 export { book } from "./book";
 export { chat } from "./chat";
 export { common } from "./common";
+export { correction } from "./correction";
 export { editor } from "./editor";
 export { errors } from "./errors";
 export { exercises } from "./exercises";

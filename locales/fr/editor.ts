@@ -66,6 +66,7 @@ export const editor: Translation<typeof en.editor> = {
     transpose: "Transp.",
   },
   sheets: {
+    submit: "Rendre comme devoir",
     analysisKey: "Tonalité de l’analyse",
     menu: "Options de la partition",
     playback: "Écoute",

@@ -7,7 +7,7 @@ import { PianoSynth } from "./audio/pianoSynth";
 import { createConnectivity } from "./connectivity";
 import { dateTimePicker } from "./dateTime/dateTimePicker";
 import { createDocumentPicker } from "./documents/documentPicker";
-import { fileSharing } from "./documents/fileSharing";
+import { fileSharing, fileViewer } from "./documents/fileSharing";
 import { printer } from "./documents/printer";
 import { fileStorage } from "./fileStorage";
 import { createHaptics } from "./haptics";
@@ -31,6 +31,7 @@ export function createPhoneServices(): DeviceServices {
     documentPicker: createDocumentPicker(),
     fileSharing,
     fileStorage,
+    fileViewer,
     createSocket: (url) => new WebSocket(url),
     haptics: createHaptics(microphone),
     HardwareKeyListener,

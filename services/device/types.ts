@@ -2,7 +2,7 @@ import type { ComponentType } from "react";
 
 import type { Microphone, Synth } from "./audio/types";
 import type { DateTimePicker } from "./dateTime/types";
-import type { DocumentPicker, FileSharing, Printer } from "./documents/types";
+import type { DocumentPicker, FileSharing, FileViewer, Printer } from "./documents/types";
 import type { MidiInput } from "./midi/types";
 
 export type Unsubscribe = () => void;
@@ -77,6 +77,7 @@ export interface DeviceServices {
   readonly documentPicker: DocumentPicker;
   readonly fileSharing: FileSharing;
   readonly fileStorage: FileStorage;
+  readonly fileViewer: FileViewer;
   readonly haptics: Haptics;
   /** Listens to a hardware keyboard, and holds the focus, while it is mounted. */
   readonly HardwareKeyListener: ComponentType<HardwareKeyListenerProps>;

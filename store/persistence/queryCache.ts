@@ -7,6 +7,8 @@ import type { RootState } from "../types";
 const MAX_CACHE_CHARACTERS = 700_000;
 /** Kept before any other response, because the app must work offline with them. */
 const ESSENTIAL_ENDPOINTS = ["listExercises", "listReadChapterIds", "summarizeAttempts"];
+/** Never stored: their MusicXML would displace every other response. */
+const TRANSIENT_ENDPOINTS = ["getHomeworkScore", "getStudentScore", "getSubmission"];
 
 type Queries = RootState["api"]["queries"];
 type Query = Queries[string];
@@ -15,6 +17,7 @@ type Query = Queries[string];
 export function selectStoredQueries(queries: Queries): Queries {
   const entries = Object.entries(queries)
     .filter(([, query]) => query?.data !== undefined)
+    .filter(([, query]) => !TRANSIENT_ENDPOINTS.includes(query?.endpointName ?? ""))
     .sort(([, first], [, second]) => getPriority(second) - getPriority(first));
 
   const storedQueries: Queries = {};

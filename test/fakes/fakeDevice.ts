@@ -52,6 +52,7 @@ export function createFakeDevice() {
     documentPicker: new FakeDocumentPicker(),
     fileSharing: new FakeFileSharing(),
     fileStorage: new FakeStorage(),
+    fileViewer: { viewFile: async () => undefined },
     haptics: { playEffect: () => undefined },
     HardwareKeyListener: () => null,
     keepScreenAwake: () => () => undefined,

@@ -6,7 +6,7 @@ export class FakeDocumentPicker {
       name,
       mimeType,
       sizeBytes: bytes.length,
-      uri: `file:///cache/${name}`,
+      formPart: { uri: `file:///cache/${name}`, name, type: mimeType },
       readBytes: async () => bytes,
     };
   }

@@ -5,6 +5,7 @@ import Card from "@/components/common/Card";
 import CardList from "@/components/common/CardList";
 import MenuRow from "@/components/scores/MenuRow";
 import ValueStepper from "@/components/scores/ValueStepper";
+import { useOpenHomework } from "@/hooks/homework/useOpenHomework";
 import { useScoreExport } from "@/hooks/scores/useScoreExport";
 import type { Score } from "@/music/score/model";
 
@@ -24,6 +25,7 @@ export default function EditorMenu({
 }: EditorMenuProps): ReactNode {
   const { t } = useTranslation("editor");
   const { exportAsMusicXml, exportAsMidi, printScore } = useScoreExport();
+  const hasOpenHomework = useOpenHomework().length > 0;
 
   function checkHarmony(): void {
     onSelectPanel("findings");
@@ -37,6 +39,15 @@ export default function EditorMenu({
 
   return (
     <>
+      {hasOpenHomework && (
+        <CardList>
+          <MenuRow
+            title={t("sheets.submit")}
+            icon="paper-plane-outline"
+            onPress={() => onOpenSheet("submit")}
+          />
+        </CardList>
+      )}
       <CardList>
         <MenuRow title={t("check.title")} icon="checkmark-done-outline" onPress={checkHarmony} />
         <MenuRow

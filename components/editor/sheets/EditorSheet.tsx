@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import BottomSheet from "@/components/common/BottomSheet";
 import RenameForm from "@/components/scores/RenameForm";
+import SubmitScoreForm from "@/components/student/homework/SubmitScoreForm";
 import type { EditorPlayback } from "@/hooks/editor/useEditorPlayback";
 
 import type { SheetName } from "../types";
@@ -15,10 +16,19 @@ import TempoForm from "./TempoForm";
 import TextForm from "./TextForm";
 import TransposeForm from "./TransposeForm";
 
-type EditorSheetProps = EditorMenuProps & { name: SheetName; playback: EditorPlayback };
+type EditorSheetProps = EditorMenuProps & {
+  name: SheetName;
+  scoreId: string;
+  playback: EditorPlayback;
+};
 
 /** One sheet whose content changes, because iOS cannot open a modal while another one closes. */
-export default function EditorSheet({ name, playback, ...menuProps }: EditorSheetProps): ReactNode {
+export default function EditorSheet({
+  name,
+  scoreId,
+  playback,
+  ...menuProps
+}: EditorSheetProps): ReactNode {
   const { t } = useTranslation("editor");
   const { editor, onClose } = menuProps;
   const sheetProps = { editor, onClose };
@@ -36,6 +46,9 @@ export default function EditorSheet({ name, playback, ...menuProps }: EditorShee
       {name === "rename" && <RenameForm title={editor.state.score.title} onRename={renameScore} />}
       {name === "shortcuts" && <ShortcutList />}
       {name === "staff" && <StaffSettings {...sheetProps} />}
+      {name === "submit" && (
+        <SubmitScoreForm score={editor.state.score} scoreId={scoreId} onSubmitted={onClose} />
+      )}
       {name === "tempo" && <TempoForm {...sheetProps} />}
       {name === "text" && <TextForm {...sheetProps} />}
       {name === "transpose" && <TransposeForm {...sheetProps} />}

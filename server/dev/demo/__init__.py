@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from dev.demo.attempts import create_attempts
 from dev.demo.book import create_book_activity
 from dev.demo.discussions import create_discussions
+from dev.demo.homework import create_homework
 from dev.demo.people import DEMO_MARKER_CLASS_ID, create_people
 from dev.demo.scores import create_scores
 from dev.demo.timetable import create_timetable
@@ -26,6 +27,7 @@ async def load_demo_school(settings: Settings) -> None:
         await create_book_activity(session, settings)
         await create_attempts(session, people)
         await create_discussions(session, people)
+        await create_homework(session, settings, people)
 
 
 async def refuse_real_school(database_url: str) -> None:

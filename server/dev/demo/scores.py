@@ -23,6 +23,10 @@ DEMO_SCORES = {
 }
 
 
+def read_demo_score(stem: str) -> str:
+    return (SCORE_DIRECTORY / f"{stem}.musicxml").read_text(encoding="utf-8")
+
+
 def create_scores(session: AsyncSession, people: DemoPeople) -> None:
     for identifier, scores in DEMO_SCORES.items():
         session.add_all(
@@ -30,7 +34,7 @@ def create_scores(session: AsyncSession, people: DemoPeople) -> None:
                 id=derive_demo_id(f"{stem}.{identifier}"),
                 owner_id=people.users_by_identifier[identifier].id,
                 title=title,
-                content=(SCORE_DIRECTORY / f"{stem}.musicxml").read_text(encoding="utf-8"),
+                content=read_demo_score(stem),
                 staves=staff_count,
                 updated_at=datetime.now(UTC) - timedelta(days=index**2, hours=1),
             )

@@ -17,11 +17,14 @@ export function createDocumentPicker(
       }
       // A provider need not state the size, so it is read from the copy.
       const file = openAsset(asset);
+      const mimeType = asset.mimeType || "application/octet-stream";
+      // React Native's FormData takes this object where the web's takes a Blob.
+      const nativePart = { uri: asset.uri, name: asset.name, type: mimeType } as unknown as Blob;
       return {
         name: asset.name,
-        mimeType: asset.mimeType || "application/octet-stream",
+        mimeType,
         sizeBytes: file.size,
-        uri: asset.uri,
+        formPart: asset.file ?? nativePart,
         readBytes: () => file.bytes(),
       };
     },

@@ -2,8 +2,8 @@ export interface PickedDocument {
   readonly name: string;
   readonly mimeType: string;
   readonly sizeBytes: number;
-  /** The app's own temporary copy. */
-  readonly uri: string;
+  /** For `FormData`, which then sends the file without passing it through JavaScript. */
+  readonly formPart: Blob;
   readBytes(): Promise<Uint8Array>;
 }
 
@@ -22,6 +22,11 @@ export interface SharedFile {
 export interface FileSharing {
   /** Opens the system's share sheet. Cancelling it is not an error. */
   shareFile(file: SharedFile): Promise<void>;
+}
+
+export interface FileViewer {
+  /** Opens the system's viewer or, for a type that it cannot show, the share sheet. */
+  viewFile(file: SharedFile): Promise<void>;
 }
 
 export interface Printer {

@@ -1,0 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
+
+/** Returns a function that goes back, unless the user has already left during a request. */
+export function useCloseScreen(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+}

@@ -1,0 +1,47 @@
+import type * as en from "../en";
+import type { Translation } from "../translation";
+
+export const correction: Translation<typeof en.correction> = {
+  title: "Correction",
+  loadFailed: "Impossible de charger cette copie",
+  position: "{{number}} sur {{total}}",
+  comment: "Commentaire",
+  draftSaved: "Votre brouillon est gardé sur ce téléphone.",
+  attachFile: "Joindre un fichier annoté",
+  remark: "Remarque",
+  remarkTitle: "Commenter cette note",
+  deleteRemark: "Supprimer la remarque",
+  return: "Rendre",
+  returnAndNext: "Rendre et continuer",
+  update: "Modifier la correction",
+  returned: "Copie rendue à {{name}}",
+  tools: {
+    label: "Outil d’annotation",
+    scroll: "Défiler",
+    pen: "Stylo",
+    circle: "Cercle",
+    text: "Texte",
+    erase: "Gomme",
+    original: "Original",
+  },
+  findings: {
+    title: "Fautes suggérées",
+    toReview: "{{total}} à examiner",
+    accept: "Retenir : {{title}}",
+    dismiss: "Écarter : {{title}}",
+    acceptAll: "Tout retenir",
+    dismissAll: "Tout écarter",
+    accepted: "Retenue",
+    dismissed: "Écartée",
+    undo: "En refait une suggestion",
+    showMore: "Afficher la suite",
+    none: "La vérification n’a trouvé aucune faute.",
+    notFourPart: "Cette partition n’est pas à quatre voix : elle n’a pas été vérifiée.",
+  },
+  mark: {
+    label: "Note",
+    decrease: "Baisser la note",
+    increase: "Monter la note",
+    invalid: "Saisissez une note de 0 à 20, par exemple 14,5.",
+  },
+};
