@@ -16,7 +16,7 @@ export default function ScoreSummaryRow({ title, score }: ScoreSummaryRowProps):
   const styles = useStyles();
   const leading = score ? (
     <View style={styles.thumbnail}>
-      <ScoreThumbnail score={score} height={60} staffSpace={3} />
+      <ScoreThumbnail score={score} height={68} staffSpace={2.8} />
     </View>
   ) : (
     <IconTile icon="musical-notes-outline" />

@@ -36,6 +36,7 @@ export const homework = {
   work: {
     title: "Your work",
     start: "Start working",
+    restart: "Start again",
     newScore: "Write a new score",
     open: "Open score",
     attach: "Attach a score or file",

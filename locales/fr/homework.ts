@@ -39,6 +39,7 @@ export const homework: Translation<typeof en.homework> = {
   work: {
     title: "Votre travail",
     start: "Commencer",
+    restart: "Recommencer",
     newScore: "Écrire une partition",
     open: "Ouvrir",
     attach: "Joindre une partition ou un fichier",

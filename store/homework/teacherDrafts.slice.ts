@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { ManualAnnotation } from "@/music/annotations/model";
 import type { StoredFile } from "@/types/resources";
 
+import type { UnsentWork } from "../unsentWork";
+
 export type HomeworkAttachment =
   /** Without `scoreId`, the score that the homework already has. */
   { kind: "score"; title: string; scoreId?: string } | { kind: "file"; file: StoredFile };
@@ -70,3 +72,8 @@ export const {
   saveCorrectionDraft,
   deleteCorrectionDraft,
 } = teacherDraftsSlice.actions;
+
+export const unsentTeacherDrafts: UnsentWork<TeacherDraftsState> = {
+  countItems: ({ assignments, corrections }) =>
+    Object.keys(assignments).length + Object.keys(corrections).length,
+};

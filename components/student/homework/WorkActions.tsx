@@ -30,6 +30,7 @@ export default function WorkActions({ homework }: WorkActionsProps): ReactNode {
   const [work, setWork] = useState<Work>();
   const [isStarting, setIsStarting] = useState(false);
   const hasScore = homework.scoreTitle !== null;
+  const startKey = homework.submission ? "work.restart" : "work.start";
 
   function closeSheet(): void {
     setSheet(undefined);
@@ -52,7 +53,7 @@ export default function WorkActions({ homework }: WorkActionsProps): ReactNode {
         <DraftActions homework={homework} scoreId={draftScoreId} />
       ) : (
         <Button
-          label={t(hasScore ? "work.start" : "work.newScore")}
+          label={t(hasScore ? startKey : "work.newScore")}
           icon="create-outline"
           variant={homework.submission ? "outline" : "filled"}
           isLoading={isStarting}

@@ -57,8 +57,7 @@ export default function MarkStepper({
           selectTextOnFocus
           maxLength={5}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          placeholder="–"
-          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
           value={text}
           onChangeText={onChange}
           style={[styles.input, hasError && styles.invalid]}

@@ -11,10 +11,9 @@ from dev.demo.people import DemoPeople, derive_demo_id
 from dev.demo.scores import read_demo_score
 from tierce.config import Settings
 from tierce.files.storage import store_upload
-from tierce.models import Homework, HomeworkDraft, HomeworkStudent, Submission, User
+from tierce.models import Homework, HomeworkDraft, Submission, User
 from tierce.school.schemas import SchoolSettingsFields
 
-NEW_STUDENT_IDENTIFIER = "noe.petit"
 ANALYSIS_PDF = Path(__file__).with_name("analysis.pdf").read_bytes()
 # The app's unit of musical time.
 TICKS_PER_QUARTER = 2**10 * 9 * 5 * 7 * 11 * 13 * 17 * 19
@@ -35,10 +34,11 @@ async def create_homework(session: AsyncSession, settings: Settings, people: Dem
         students = [
             user
             for user in people.users_by_identifier.values()
-            if user.class_id == homework.class_id and user.active and user.identifier != NEW_STUDENT_IDENTIFIER
+            if user.class_id == homework.class_id and user.active
         ]
         for index, (student, status) in enumerate(zip(students, plan.statuses, strict=True)):
-            session.add(HomeworkStudent(homework_id=homework.id, student_id=student.id))
+            # A student does not receive homework that was over before they enrolled.
+            student.created_at = min(student.created_at, homework.created_at)
             if status == "-":
                 continue
             submission = _build_submission(plan, homework, student, index)
@@ -62,7 +62,7 @@ def _build_homework(plan: PlannedHomework, people: DemoPeople) -> Homework:
         id=derive_demo_id(f"homework.{plan.title}"),
         teacher_id=people.users_by_identifier[plan.teacher_identifier].id,
         class_id=people.classes_by_name[plan.class_name].id,
-        is_for_whole_class=False,
+        is_for_whole_class=True,
         title=plan.title,
         instructions=plan.instructions,
         due_at=due_at,
@@ -74,12 +74,16 @@ def _build_homework(plan: PlannedHomework, people: DemoPeople) -> Homework:
     return homework
 
 
-def _build_submission(plan: PlannedHomework, homework: Homework, student: User, index: int) -> Submission:
+def _build_submission(
+    plan: PlannedHomework, homework: Homework, student: User, index: int
+) -> Submission:
     now = datetime.now(UTC)
     status = plan.statuses[index]
     stem = plan.answer_stems[index % len(plan.answer_stems)]
     is_late = status in "lL"
-    delay = timedelta(hours=20 + index) if is_late else -timedelta(hours=1 + index, minutes=7 * index)
+    delay = (
+        timedelta(hours=20 + index) if is_late else -timedelta(hours=1 + index, minutes=7 * index)
+    )
     submission = Submission(
         homework_id=homework.id,
         student_id=student.id,
@@ -96,7 +100,9 @@ def _build_submission(plan: PlannedHomework, homework: Homework, student: User, 
     submission.mark, submission.comment = MARKS_AND_COMMENTS[feedback_index]
     if stem == "cadences":
         submission.mark = 15
-        submission.comment = "A firm cadence. Going into V, lead the upper voices down against the bass."
+        submission.comment = (
+            "A firm cadence. Going into V, lead the upper voices down against the bass."
+        )
         submission.annotations = [
             _build_parallel_finding("parallelFifths", "alto", "DE"),
             _build_parallel_finding("parallelOctaves", "soprano", "GA"),
@@ -121,7 +127,11 @@ def _build_parallel_finding(rule: str, upper_voice: str, upper_steps: str) -> di
 
 async def _store_analysis(session: AsyncSession, settings: Settings, student: User) -> UUID:
     async with store_upload(
-        settings.media_directory, BytesIO(ANALYSIS_PDF), name="Basse chiffrée.pdf", uploader_id=student.id, max_bytes=len(ANALYSIS_PDF)
+        settings.media_directory,
+        BytesIO(ANALYSIS_PDF),
+        name="Basse chiffrée.pdf",
+        uploader_id=student.id,
+        max_bytes=len(ANALYSIS_PDF),
     ) as stored_file:
         session.add(stored_file)
         await session.flush()

@@ -14,7 +14,13 @@ MULTIPART_START = b'--part\r\nContent-Disposition: form-data; name="file"; filen
 
 parametrize_relations = pytest.mark.parametrize(
     ("relation", "expected_status"),
-    [("owner", 200), ("teacher", 200), ("classmate", 404), ("unrelated_teacher", 404), ("anonymous", 401)],
+    [
+        ("owner", 200),
+        ("teacher", 200),
+        ("classmate", 404),
+        ("unrelated_teacher", 404),
+        ("anonymous", 401),
+    ],
 )
 
 
@@ -103,7 +109,8 @@ async def test_download_keeps_the_name(student_client):
 
 
 @pytest.mark.parametrize(
-    ("name", "expected_name"), [("../scans/a.pdf", "a.pdf"), ("..", "file"), ("é" * 300 + ".pdf", "é" * 125 + ".pdf")],
+    ("name", "expected_name"),
+    [("../scans/a.pdf", "a.pdf"), ("..", "file"), ("é" * 300 + ".pdf", "é" * 125 + ".pdf")],
     ids=["path", "dots", "long"],
 )
 async def test_name_is_usable_on_a_phone(student_client, name, expected_name):
@@ -120,20 +127,28 @@ async def test_markup_is_never_served_inline(student_client, name, content):
     assert headers["Content-Disposition"].startswith("attachment")
 
 
-@pytest.mark.parametrize(("size_bytes", "expected_status"), [(0, 400), (MAX_ATTACHMENT_BYTES + 1, 413)])
-async def test_refused_upload_leaves_no_file(student_client, media_directory, size_bytes, expected_status):
+@pytest.mark.parametrize(
+    ("size_bytes", "expected_status"), [(0, 400), (MAX_ATTACHMENT_BYTES + 1, 413)]
+)
+async def test_refused_upload_leaves_no_file(
+    student_client, media_directory, size_bytes, expected_status
+):
     response = await post_file(student_client, content=bytes(size_bytes))
 
     assert (response.status_code, list(media_directory.iterdir())) == (expected_status, [])
 
 
 async def test_interrupted_upload_leaves_no_file(student_client, media_directory):
-    response = await student_client.post("/files", content=MULTIPART_START, headers=MULTIPART_HEADERS)
+    response = await student_client.post(
+        "/files", content=MULTIPART_START, headers=MULTIPART_HEADERS
+    )
 
     assert (response.status_code, list(media_directory.iterdir())) == (422, [])
 
 
-async def test_full_disk_is_reported_and_leaves_no_file(student_client, media_directory, monkeypatch):
+async def test_full_disk_is_reported_and_leaves_no_file(
+    student_client, media_directory, monkeypatch
+):
     def fail_sync(_):
         raise OSError(errno.ENOSPC, "No space left on device")
 
@@ -156,7 +171,9 @@ async def test_anonymous_body_is_not_read(client):
     assert (response.status_code, read_chunks) == (401, [])
 
 
-async def test_only_unattached_files_expire(student_client, homework_id, session_factory, media_directory):
+async def test_only_unattached_files_expire(
+    student_client, homework_id, session_factory, media_directory
+):
     attached_ref = await upload_file(student_client)
     await submit_homework(student_client, homework_id, fileRef=attached_ref)
     await upload_file(student_client)

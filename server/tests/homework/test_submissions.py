@@ -3,7 +3,11 @@ import asyncio
 import pytest
 
 from tests.homework.actions import (
-    MUSIC_XML, correct_submission, format_time_from_now, get_first_homework, submit_homework,
+    MUSIC_XML,
+    correct_submission,
+    format_time_from_now,
+    get_first_homework,
+    submit_homework,
 )
 
 REVISED_XML = "<score-partwise version='4.0'/>"
@@ -27,7 +31,9 @@ async def test_submission_after_due_date_has_status_late(late_submission):
     assert late_submission["status"] == "late"
 
 
-async def test_lateness_stays_visible_after_correction(teacher_client, student_client, late_submission):
+async def test_lateness_stays_visible_after_correction(
+    teacher_client, student_client, late_submission
+):
     await correct_submission(teacher_client, late_submission)
 
     corrected = await get_submission(student_client, late_submission)
@@ -40,7 +46,9 @@ async def test_extension_clears_lateness(assign_homework, student_client, late_s
     assert (await get_submission(student_client, late_submission))["status"] == "submitted"
 
 
-async def test_retry_after_due_date_changes_nothing(assign_homework, student_client, homework_id, submission):
+async def test_retry_after_due_date_changes_nothing(
+    assign_homework, student_client, homework_id, submission
+):
     await assign_homework(homework_id, dueAt=format_time_from_now(days=-1))
 
     assert (await submit_homework(student_client, homework_id)).json() == submission
@@ -54,12 +62,16 @@ async def test_resubmission_replaces_the_snapshot(student_client, homework_id, s
 
 
 async def test_concurrent_submissions_make_one_row(student_client, homework_id):
-    responses = await asyncio.gather(*(submit_homework(student_client, homework_id) for _ in range(4)))
+    responses = await asyncio.gather(
+        *(submit_homework(student_client, homework_id) for _ in range(4))
+    )
 
     assert len({response.json()["id"] for response in responses}) == 1
 
 
-async def test_corrected_submission_is_locked(teacher_client, student_client, homework_id, submission):
+async def test_corrected_submission_is_locked(
+    teacher_client, student_client, homework_id, submission
+):
     await correct_submission(teacher_client, submission)
 
     response = await submit_homework(student_client, homework_id, content=REVISED_XML)
@@ -68,7 +80,9 @@ async def test_corrected_submission_is_locked(teacher_client, student_client, ho
     assert (await get_submission(student_client, submission))["scoreContent"] == MUSIC_XML
 
 
-async def test_correction_of_a_replaced_version_is_refused(teacher_client, student_client, homework_id, submission):
+async def test_correction_of_a_replaced_version_is_refused(
+    teacher_client, student_client, homework_id, submission
+):
     await submit_homework(student_client, homework_id, content=REVISED_XML)
 
     response = await correct_submission(teacher_client, submission)
@@ -105,9 +119,17 @@ async def test_queue_has_only_uncorrected_submissions(teacher_client, submission
 
 @pytest.mark.parametrize(
     ("relation", "expected_status"),
-    [("owner", 201), ("classmate", 404), ("teacher", 403), ("unrelated_teacher", 403), ("anonymous", 401)],
+    [
+        ("owner", 201),
+        ("classmate", 404),
+        ("teacher", 403),
+        ("unrelated_teacher", 403),
+        ("anonymous", 401),
+    ],
 )
-async def test_only_a_recipient_submits(assign_homework, create_viewer_client, student, relation, expected_status):
+async def test_only_a_recipient_submits(
+    assign_homework, create_viewer_client, student, relation, expected_status
+):
     homework_id = await assign_homework(studentIds=[str(student.id)])
     client = await create_viewer_client(relation)
 
@@ -116,7 +138,13 @@ async def test_only_a_recipient_submits(assign_homework, create_viewer_client, s
 
 @pytest.mark.parametrize(
     ("relation", "expected_status"),
-    [("owner", 200), ("teacher", 200), ("classmate", 404), ("unrelated_teacher", 404), ("anonymous", 401)],
+    [
+        ("owner", 200),
+        ("teacher", 200),
+        ("classmate", 404),
+        ("unrelated_teacher", 404),
+        ("anonymous", 401),
+    ],
 )
 async def test_submission_is_private(create_viewer_client, submission, relation, expected_status):
     client = await create_viewer_client(relation)
@@ -125,9 +153,12 @@ async def test_submission_is_private(create_viewer_client, submission, relation,
 
 
 @pytest.mark.parametrize(
-    ("relation", "expected_count"), [("owner", 1), ("teacher", 1), ("classmate", 0), ("unrelated_teacher", 0)]
+    ("relation", "expected_count"),
+    [("owner", 1), ("teacher", 1), ("classmate", 0), ("unrelated_teacher", 0)],
 )
-async def test_list_of_submissions_is_private(create_viewer_client, student, submission, relation, expected_count):
+async def test_list_of_submissions_is_private(
+    create_viewer_client, student, submission, relation, expected_count
+):
     client = await create_viewer_client(relation)
 
     assert len((await client.get(f"/submissions?studentId={student.id}")).json()) == expected_count
@@ -135,9 +166,17 @@ async def test_list_of_submissions_is_private(create_viewer_client, student, sub
 
 @pytest.mark.parametrize(
     ("relation", "expected_status"),
-    [("teacher", 204), ("owner", 403), ("classmate", 403), ("unrelated_teacher", 404), ("anonymous", 401)],
+    [
+        ("teacher", 204),
+        ("owner", 403),
+        ("classmate", 403),
+        ("unrelated_teacher", 404),
+        ("anonymous", 401),
+    ],
 )
-async def test_only_their_teacher_corrects(create_viewer_client, submission, relation, expected_status):
+async def test_only_their_teacher_corrects(
+    create_viewer_client, submission, relation, expected_status
+):
     client = await create_viewer_client(relation)
 
     assert (await correct_submission(client, submission)).status_code == expected_status
