@@ -5,9 +5,16 @@ import { normalizeText } from "./searchText";
 const EXAMPLE_LINE_PATTERN = /^[ \t]*\[ex[ae]mple\s*(\d+)\][ \t]*$/im;
 const LINK_PATTERN = /!?\[([^\]]*)\]\([^)]*\)/g;
 const MARKUP_PATTERN = /^\s*(#+|[->]|\d+\.)\s|[*_`]/gm;
+const SENTENCE_PATTERN = /[^\s.!?][^\n.!?]*[.!?]?/g;
 
 /** Markdown text, or an example. */
 type ChapterBlock = string | ChapterExample;
+type Sentence = { text: string; normalizedText: string };
+
+const sentenceCaches: Record<Language, WeakMap<Chapter, Sentence[]>> = {
+  en: new WeakMap(),
+  fr: new WeakMap(),
+};
 
 /** Splits a chapter at its `[example N]` lines. Examples that no line embeds follow the text. */
 export function listChapterBlocks({ body, examples }: Chapter, language: Language): ChapterBlock[] {
@@ -34,15 +41,29 @@ export function searchChapter(
   if (!words) {
     return {};
   }
-  const hasAllWords = (text: string): boolean => countWords(text, words) === words.length;
-  const plainText = getPlainText(chapter, language);
-  if (!hasAllWords(`${chapter.title[language]} ${plainText}`)) {
+  const sentences = listSentences(chapter, language);
+  const title = normalizeText(chapter.title[language]);
+  const matches = sentences.filter(({ normalizedText }) =>
+    words.some((word) => normalizedText.includes(word)),
+  );
+  const hasAllWords = (text: string): boolean => words.every((word) => text.includes(word));
+  if (!hasAllWords([title, ...matches.map(({ normalizedText }) => normalizedText)].join(" "))) {
     return undefined;
   }
-  const sentences = plainText.match(/[^\s.!?][^\n.!?]*[.!?]?/g) ?? [];
-  const excerpt =
-    sentences.find(hasAllWords) ?? sentences.find((sentence) => countWords(sentence, words) > 0);
-  return { excerpt };
+  const bestMatch = matches.find(({ normalizedText }) => hasAllWords(normalizedText)) ?? matches[0];
+  return { excerpt: bestMatch?.text };
+}
+
+/** Cached, because a search reads the whole book at each keystroke. */
+function listSentences(chapter: Chapter, language: Language): Sentence[] {
+  const cachedSentences = sentenceCaches[language].get(chapter);
+  if (cachedSentences) {
+    return cachedSentences;
+  }
+  const texts = getPlainText(chapter, language).match(SENTENCE_PATTERN) ?? [];
+  const sentences = texts.map((text) => ({ text, normalizedText: normalizeText(text) }));
+  sentenceCaches[language].set(chapter, sentences);
+  return sentences;
 }
 
 function getPlainText(chapter: Chapter, language: Language): string {
@@ -51,9 +72,4 @@ function getPlainText(chapter: Chapter, language: Language): string {
     .join("\n")
     .replace(LINK_PATTERN, "$1")
     .replace(MARKUP_PATTERN, "");
-}
-
-function countWords(text: string, words: readonly string[]): number {
-  const normalizedText = normalizeText(text);
-  return words.filter((word) => normalizedText.includes(word)).length;
 }

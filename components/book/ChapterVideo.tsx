@@ -38,7 +38,8 @@ export default function ChapterVideo({ chapterId }: ChapterVideoProps): ReactNod
   }
 
   function updateStatus(status: VideoStatus, positionSec: number): void {
-    setStream((current) => ({ ...current, status }));
+    // Only `startVideo` clears a failure; a failed player can still report another status.
+    setStream((current) => (current?.status === "failed" ? current : { ...current, status }));
     // A player that has failed can report positionSec=0.
     if (positionSec > 0) {
       setResumeSec(positionSec);

@@ -119,6 +119,11 @@ const useStyles = createStyleHook(({ colors }) =>
     },
     titles: { flex: 1, marginLeft: SPACING.md },
     openButton: { maxWidth: "45%" },
-    body: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+    body: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.md,
+      paddingTop: SPACING.xs,
+      paddingBottom: SPACING.md,
+    },
   }),
 );
