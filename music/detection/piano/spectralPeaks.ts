@@ -8,6 +8,8 @@ const BIN_WIDTH_HZ = SAMPLE_RATE_HZ / FFT_SIZE;
 const FLOOR_BLOCK_SIZE = 64;
 /** 9 dB over the local noise floor. */
 const MIN_PEAK_TO_FLOOR_RATIO = 8;
+/** Noise has small random peaks; a played note has one at least 10 dB higher still. */
+const TONAL_PEAK_RATIO = 10;
 /** A Hann window's side lobes are 31 dB below their peak, a few bins from it. */
 const SIDE_LOBE = { binCount: 7, powerRatio: 500 };
 
@@ -56,6 +58,7 @@ export function findSpectralPeaks(attack: Attack): SpectralPeak[] {
 function findPeakBins(powers: Float32Array): number[] {
   const bins: number[] = [];
   let minPower = 0;
+  let isTonal = false;
   powers.forEach((power, bin) => {
     if (bin % FLOOR_BLOCK_SIZE === 0) {
       const start = Math.max(0, bin - FLOOR_BLOCK_SIZE / 2);
@@ -69,9 +72,10 @@ function findPeakBins(powers: Float32Array): number[] {
       power >= (powers[bin + 1] ?? Infinity);
     if (isPeak && power * SIDE_LOBE.powerRatio > getMaxPower(powers, bin, SIDE_LOBE.binCount)) {
       bins.push(bin);
+      isTonal ||= power > TONAL_PEAK_RATIO * minPower;
     }
   });
-  return bins;
+  return isTonal ? bins : [];
 }
 
 function getMaxPower(powers: Float32Array, centerBin: number, radius: number): number {
