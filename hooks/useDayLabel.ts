@@ -3,9 +3,9 @@ import { format } from "date-fns/format";
 import { isThisYear } from "date-fns/isThisYear";
 import { useTranslation } from "react-i18next";
 
-import { useLocale } from "./useLocale";
+import { DAYS_PER_WEEK } from "@/utils/schoolTime";
 
-const DAYS_PER_WEEK = 7;
+import { useLocale } from "./useLocale";
 
 /** Returns a function that names a past day: "Today", "Yesterday", "Saturday" or "5 March". */
 export function useDayLabel(): (date: Date | string) => string {

@@ -1,7 +1,14 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { AttemptCreate, Homework } from "./resources";
+import type {
+  AttemptCreate,
+  ClassSession,
+  Homework,
+  SchoolClass,
+  ScoreSummary,
+  Student,
+} from "./resources";
 
 /** The screens of the School tab, which keep the tab bar. */
 export type SchoolStackParams = {
@@ -14,9 +21,12 @@ export type SchoolStackParams = {
   ChangePassword: undefined;
   Privacy: undefined;
   Credits: undefined;
+  Timetable: { day: string };
 };
 
 export type TabParams = {
+  HomeTab: undefined;
+  StudentsTab: undefined;
   ScoresTab: undefined;
   ExercisesTab: undefined;
   HomeworkTab: undefined;
@@ -38,6 +48,13 @@ export type RootStackParams = {
   /** Also in the School stack. A rule card opens this one, so that Back returns to the card. */
   Chapter: { chapterId: string };
   PitchCheck: undefined;
+  SessionDetail: { session: ClassSession };
+  /** With `session`, edits that session. */
+  SessionForm: { day: string; session?: ClassSession };
+  SchoolClass: { schoolClass: SchoolClass };
+  Student: { student: Student };
+  StudentAttempt: { attempt: AttemptCreate; studentName: string };
+  StudentScore: { score: ScoreSummary; studentName: string };
   ExerciseRunner: { exerciseId: string };
   ExerciseResult: { attempt: AttemptCreate; attemptNumber?: number; previousBestScore?: number };
 };

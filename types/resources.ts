@@ -24,4 +24,7 @@ export type QuizPrompt = Exclude<ExercisePrompt, PartWritingPrompt>;
 export type Message = Schemas["MessageResponse"];
 export type OutgoingMessage = Omit<Schemas["SendFrame"], "type">;
 export type Thread = Schemas["ThreadResponse"];
+export type ClassSession = Schemas["ClassSessionResponse"];
+export type SchoolClass = Schemas["ClassResponse"];
+export type SeriesScope = NonNullable<Schemas["CancellationUpdate"]["scope"]>;
 export type Student = Schemas["StudentResponse"];

@@ -12,6 +12,7 @@ import DiscussionsScreen from "./DiscussionsScreen";
 import PrivacyScreen from "./PrivacyScreen";
 import SchoolScreen from "./SchoolScreen";
 import SettingsScreen from "./SettingsScreen";
+import TimetableScreen from "./TimetableScreen";
 import { SCREEN_OPTIONS } from "../navigation/navigators";
 import ProgressScreen from "../student/ProgressScreen";
 
@@ -22,6 +23,7 @@ export default function SchoolNavigator(): ReactNode {
   return (
     <SchoolStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <SchoolStack.Screen name="School" component={SchoolScreen} />
+      <SchoolStack.Screen name="Timetable" component={TimetableScreen} />
       {isStudent && <SchoolStack.Screen name="Progress" component={ProgressScreen} />}
       <SchoolStack.Screen name="Settings" component={SettingsScreen} />
       <SchoolStack.Screen name="Discussions" component={DiscussionsScreen} />

@@ -11,11 +11,13 @@ import OfflineBanner from "@/components/common/OfflineBanner";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import StatusPill from "@/components/common/StatusPill";
+import ProgressCard from "@/components/student/progress/ProgressCard";
+import TimetableCard from "@/components/timetable/TimetableCard";
 import { useAccount } from "@/context/SessionContext";
 import type { SchoolScreenProps } from "@/types/navigation";
 
 export default function SchoolScreen({ navigation }: SchoolScreenProps<"School">): ReactNode {
-  const { t } = useTranslation(["common", "progress", "settings"]);
+  const { t } = useTranslation(["common", "settings"]);
   const { role, classes } = useAccount().user;
   const studentClass = role === "student" ? classes[0] : undefined;
   return (
@@ -25,18 +27,10 @@ export default function SchoolScreen({ navigation }: SchoolScreenProps<"School">
       </AppBar>
       <OfflineBanner />
       <ScrollContent>
+        <TimetableCard onOpen={(day) => navigation.navigate("Timetable", { day })} />
         <BookCard onOpen={() => navigation.navigate("Book")} />
         <DiscussionsCard onOpen={() => navigation.navigate("Discussions")} />
-        {role === "student" && (
-          <Card isFlush>
-            <ListRow
-              title={t("progress:title")}
-              subtitle={t("progress:summary")}
-              leading={<IconTile icon="trending-up" />}
-              onPress={() => navigation.navigate("Progress")}
-            />
-          </Card>
-        )}
+        {role === "student" && <ProgressCard onOpen={() => navigation.navigate("Progress")} />}
         <Card isFlush>
           <ListRow
             title={t("settings:title")}

@@ -7,6 +7,7 @@ import PitchCheckScreen from "./PitchCheckScreen";
 import StudentTabs from "./StudentTabs";
 import ChapterScreen from "../common/ChapterScreen";
 import ScoreEditorScreen from "../common/ScoreEditorScreen";
+import SessionDetailScreen from "../common/SessionDetailScreen";
 import ThreadScreen from "../common/ThreadScreen";
 import { RootStack, SCREEN_OPTIONS } from "../navigation/navigators";
 
@@ -28,6 +29,7 @@ export default function StudentNavigator(): ReactNode {
       />
       <RootStack.Screen name="Chapter" component={ChapterScreen} />
       <RootStack.Screen name="HomeworkDetail" component={HomeworkDetailScreen} />
+      <RootStack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <RootStack.Screen name="Thread" component={ThreadScreen} />
       <RootStack.Screen name="PitchCheck" component={PitchCheckScreen} />
     </RootStack.Navigator>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import ExercisesScreen from "./ExercisesScreen";
 import HomeworkScreen from "./HomeworkScreen";
+import StudentHomeScreen from "./StudentHomeScreen";
 import SchoolNavigator from "../common/SchoolNavigator";
 import ScoresScreen from "../common/ScoresScreen";
 import { createTabOptions, renderTabBar, SCREEN_OPTIONS, Tabs } from "../navigation/navigators";
@@ -11,6 +12,11 @@ export default function StudentTabs(): ReactNode {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="HomeTab"
+        component={StudentHomeScreen}
+        options={createTabOptions(t("tabs.home"), "home")}
+      />
       <Tabs.Screen
         name="ScoresTab"
         component={ScoresScreen}

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import TeacherHomeworkScreen from "./TeacherHomeworkScreen";
+import StudentsScreen from "./StudentsScreen";
+import TeacherHomeScreen from "./TeacherHomeScreen";
 import SchoolNavigator from "../common/SchoolNavigator";
 import ScoresScreen from "../common/ScoresScreen";
 import { createTabOptions, renderTabBar, SCREEN_OPTIONS, Tabs } from "../navigation/navigators";
@@ -11,9 +13,19 @@ export default function TeacherTabs(): ReactNode {
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tabs.Screen
+        name="HomeTab"
+        component={TeacherHomeScreen}
+        options={createTabOptions(t("tabs.home"), "home")}
+      />
+      <Tabs.Screen
         name="HomeworkTab"
         component={TeacherHomeworkScreen}
         options={createTabOptions(t("tabs.homework"), "document-text")}
+      />
+      <Tabs.Screen
+        name="StudentsTab"
+        component={StudentsScreen}
+        options={createTabOptions(t("tabs.students"), "people")}
       />
       <Tabs.Screen
         name="ScoresTab"

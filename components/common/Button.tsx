@@ -15,6 +15,8 @@ const LABEL_COLORS = {
   outline: "textPrimary",
   plain: "primary",
   danger: "danger",
+  heroFilled: "heroEnd",
+  heroTonal: "onHero",
 } as const satisfies Record<string, ColorName>;
 
 type ButtonProps = {
@@ -81,6 +83,8 @@ const useStyles = createStyleHook(({ colors }) =>
     tonal: { backgroundColor: colors.primarySubtle },
     outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.borderControl },
     plain: {},
+    heroFilled: { backgroundColor: colors.onHero },
+    heroTonal: { backgroundColor: colors.heroSurface },
     danger: { backgroundColor: colors.dangerSubtle },
   }),
 );

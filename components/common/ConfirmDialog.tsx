@@ -13,6 +13,7 @@ type ConfirmDialogProps = {
   title: string;
   message?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -24,6 +25,7 @@ export default function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   isDestructive,
   onConfirm,
   onCancel,
@@ -50,7 +52,7 @@ export default function ConfirmDialog({
             {children}
             <View style={styles.actions}>
               <Button
-                label={t("cancel")}
+                label={cancelLabel ?? t("cancel")}
                 variant="outline"
                 onPress={onCancel}
                 style={styles.action}

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from "react";
-import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
 import { MAX_CONTENT_WIDTH, SPACING } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
@@ -7,13 +7,20 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 
 type ScrollContentProps = {
   children: ReactNode;
+  /** Scrolls above the content, without its margins. */
+  header?: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?: () => PromiseLike<unknown>;
   ref?: Ref<ScrollView>;
 };
 
 /** A screen's scrolling body, with its margins and the room for the tab bar. */
-export default function ScrollContent({ children, onRefresh, ref }: ScrollContentProps): ReactNode {
+export default function ScrollContent({
+  children,
+  header,
+  onRefresh,
+  ref,
+}: ScrollContentProps): ReactNode {
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -28,7 +35,6 @@ export default function ScrollContent({ children, onRefresh, ref }: ScrollConten
     <ScrollView
       ref={ref}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
       refreshControl={
         onRefresh && (
           <RefreshControl
@@ -40,7 +46,8 @@ export default function ScrollContent({ children, onRefresh, ref }: ScrollConten
         )
       }
     >
-      {children}
+      {header}
+      <View style={[styles.content, { paddingBottom }]}>{children}</View>
     </ScrollView>
   );
 }

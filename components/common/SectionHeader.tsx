@@ -5,11 +5,17 @@ import { SPACING } from "@/constants/theme";
 
 import AppText from "./AppText";
 
-type SectionHeaderProps = { title: string; variant?: "headline" | "title2"; trailing?: ReactNode };
+type SectionHeaderProps = {
+  title: string;
+  variant?: "headline" | "title2";
+  badge?: ReactNode;
+  trailing?: ReactNode;
+};
 
 export default function SectionHeader({
   title,
   variant = "headline",
+  badge,
   trailing,
 }: SectionHeaderProps): ReactNode {
   return (
@@ -17,7 +23,8 @@ export default function SectionHeader({
       <AppText role="heading" variant={variant} style={styles.title}>
         {title}
       </AppText>
-      {trailing}
+      {badge}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -30,5 +37,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginBottom: -SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
+  trailing: { marginLeft: "auto" },
 });

@@ -4,6 +4,7 @@ export const common = {
   cancel: "Cancel",
   close: "Close",
   discard: "Discard",
+  discardChanges: "Discard your changes?",
   done: "Done",
   loading: "Loading",
   retry: "Retry",

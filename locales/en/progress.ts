@@ -19,6 +19,13 @@ export const progress = {
     class: "Rank in the class",
     school: "Rank in the school",
   },
+  rankSummary: {
+    class: "{{rank}} in your class",
+    school: "{{rank}} in the school",
+  },
+  grade: "Grade {{grade}}",
+  notRankedShort: "Not ranked yet",
+  regradedAs: "Regraded: {{score}}",
   averageBest: "Average best",
   exercises: "Exercises attempted",
   attempts: "Attempts",

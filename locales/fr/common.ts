@@ -7,6 +7,7 @@ export const common: Translation<typeof en.common> = {
   cancel: "Annuler",
   close: "Fermer",
   discard: "Abandonner",
+  discardChanges: "Abandonner vos modifications ?",
   done: "Terminé",
   loading: "Chargement",
   retry: "Réessayer",

@@ -22,6 +22,13 @@ export const progress: Translation<typeof en.progress> = {
     class: "Rang en classe",
     school: "Rang à l’école",
   },
+  rankSummary: {
+    class: "{{rank}} dans votre classe",
+    school: "{{rank}} à l’école",
+  },
+  grade: "Grade {{grade}}",
+  notRankedShort: "Sans grade",
+  regradedAs: "Recalculé : {{score}}",
   averageBest: "Moyenne",
   exercises: "Exercices abordés",
   attempts: "Essais",

@@ -6,4 +6,5 @@ export const CACHE_TAGS = [
   "Messages",
   "Submission",
   "Threads",
+  "Timetable",
 ] as const;

@@ -83,3 +83,21 @@ it("stores the essential and the newest responses when not all fit", () => {
 
   expect(Object.keys(selectStoredQueries(queries))).toEqual(["essential", "newer"]);
 });
+
+it.each([
+  ["getUpcomingTimetable", undefined, "older"],
+  ["listHomework", undefined, "older"],
+  ["getProgress", {}, "older"],
+  ["getProgress", { studentId: "student-2" }, "newer"],
+])(
+  "of an older %s(%j) and a newer response, keeps the %s",
+  (endpointName, originalArgs, expectedKey) => {
+    const data = "x".repeat(400_000);
+    const queries = {
+      older: { endpointName, originalArgs, data, fulfilledTimeStamp: 1 },
+      newer: { endpointName: "listMessages", data, fulfilledTimeStamp: 2 },
+    };
+
+    expect(Object.keys(selectStoredQueries(queries))).toEqual([expectedKey]);
+  },
+);

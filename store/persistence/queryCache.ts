@@ -5,10 +5,25 @@ import type { RootState } from "../types";
 
 /** Leaves room for JSON escaping, so that the stored value stays under 1 MB. */
 const MAX_CACHE_CHARACTERS = 700_000;
-/** Kept before any other response, because the app must work offline with them. */
-const ESSENTIAL_ENDPOINTS = ["listExercises", "listReadChapterIds", "summarizeAttempts"];
-/** Never stored: their MusicXML would displace every other response. */
-const TRANSIENT_ENDPOINTS = ["getHomeworkScore", "getStudentScore", "getSubmission"];
+/** Kept first, in this order, because the app must work offline with them. */
+const ESSENTIAL_ENDPOINTS = [
+  "listExercises",
+  "summarizeAttempts",
+  "listReadChapterIds",
+  "getUpcomingTimetable",
+  "getProgress",
+  "listHomework",
+  "listPendingSubmissions",
+  "listThreads",
+];
+/** Large or numerous responses. They are never stored, because a restored one does not expire. */
+const TRANSIENT_ENDPOINTS = [
+  "getHomeworkScore",
+  "getSession",
+  "getStudentScore",
+  "getSubmission",
+  "getWeekTimetable",
+];
 
 type Queries = RootState["api"]["queries"];
 type Query = Queries[string];
@@ -35,8 +50,10 @@ export function selectStoredQueries(queries: Queries): Queries {
 }
 
 function getPriority(query: Query): number {
-  const isEssential = ESSENTIAL_ENDPOINTS.includes(query?.endpointName ?? "");
-  return isEssential ? Number.MAX_SAFE_INTEGER : (query?.fulfilledTimeStamp ?? 0);
+  const essentialIndex = ESSENTIAL_ENDPOINTS.indexOf(query?.endpointName ?? "");
+  const isAboutAnotherUser = Object.hasOwn(query?.originalArgs ?? {}, "studentId");
+  const isEssential = essentialIndex >= 0 && !isAboutAnotherUser;
+  return isEssential ? Number.MAX_SAFE_INTEGER - essentialIndex : (query?.fulfilledTimeStamp ?? 0);
 }
 
 export const QUERY_CACHE_CONFIG = {

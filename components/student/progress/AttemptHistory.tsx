@@ -13,8 +13,10 @@ import { useLocale } from "@/hooks/useLocale";
 import { useListAttemptsInfiniteQuery } from "@/services/attempts.service";
 import type { Attempt } from "@/types/resources";
 
+import RegradePill from "./RegradePill";
+
 type AttemptHistoryProps = {
-  /** By default the signed-in student. */
+  /** By default the signed-in student. Another student's attempts are regraded. */
   studentId?: string;
   onOpen: (attempt: Attempt) => void;
 };
@@ -39,6 +41,10 @@ export default function AttemptHistory({ studentId, onOpen }: AttemptHistoryProp
         title={exercise?.title[language] ?? t("exercise")}
         subtitle={`${date} · ${t("errors", { count: errors.length })}`}
         leading={<ScoreRing score={score} label={t("exercises:result.score", { score })} />}
+        trailing={
+          studentId !== undefined &&
+          exercise && <RegradePill exercise={exercise} attempt={attempt} />
+        }
         onPress={() => onOpen(attempt)}
       />
     );

@@ -13,7 +13,7 @@ import type { Progress } from "@/types/resources";
 
 type FrequentErrorsProps = {
   errors: Progress["frequentErrors"];
-  onOpenExercise: ((exerciseId: string) => void) | undefined;
+  onOpenExercise?: (exerciseId: string) => void;
 };
 
 export default function FrequentErrors({ errors, onOpenExercise }: FrequentErrorsProps): ReactNode {

@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import EmptyState from "@/components/common/EmptyState";
+import TextField from "@/components/common/TextField";
+import type { Student } from "@/types/resources";
+import { searchStudents } from "@/utils/students";
+
+import StudentList from "./StudentList";
+
+type StudentSearchProps = { students: readonly Student[] };
+
+export default function StudentSearch({ students }: StudentSearchProps): ReactNode {
+  const { t } = useTranslation("students");
+  const [searchText, setSearchText] = useState("");
+  const matches = searchStudents(students, searchText);
+  return (
+    <>
+      <TextField
+        label={t("search.label")}
+        icon="search"
+        value={searchText}
+        onChangeText={setSearchText}
+        autoFocus
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      {matches.length > 0 ? (
+        <StudentList students={matches} />
+      ) : (
+        <EmptyState title={t("search.empty")} hint={t("search.emptyHint")} />
+      )}
+    </>
+  );
+}
