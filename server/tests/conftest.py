@@ -1,12 +1,15 @@
+from uuid import uuid4
+
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 
 from dev.databases import create_scratch_database
 from tests.factories import Factory, RecordingMailer
+from tests.homework.actions import build_homework
 from tierce.config import Settings
 from tierce.curriculum.loader import install_curriculum
 from tierce.main import create_app
-from tierce.models import Base, Role
+from tierce.models import Base, Role, Thread
 
 
 @pytest.fixture(scope="session")
@@ -36,8 +39,10 @@ async def running_app(settings):
 
 @pytest.fixture
 async def app(running_app):
-    """The application, with empty tables and an empty mailbox."""
+    """The application, with no rows, files or sent mail."""
     running_app.state.mailer = RecordingMailer()
+    for path in running_app.state.settings.media_directory.iterdir():
+        path.unlink()
     async with running_app.state.session_factory.begin() as session:
         for table in reversed(Base.metadata.sorted_tables):
             await session.execute(table.delete())
@@ -101,6 +106,11 @@ async def student(factory, school_class):
 
 
 @pytest.fixture
+async def thread(factory, school_class):
+    return await factory.insert_row(Thread(class_id=school_class.id, title="Chorale"))
+
+
+@pytest.fixture
 async def student_client(create_client, student):
     return await create_client(student)
 
@@ -108,6 +118,19 @@ async def student_client(create_client, student):
 @pytest.fixture
 async def teacher_client(create_client, teacher):
     return await create_client(teacher)
+
+
+@pytest.fixture
+def assign_homework(teacher_client, school_class, student):
+    """Returns a function that assigns homework to the class of `student` and returns its id."""
+
+    async def assign(homework_id=None, **overrides):
+        homework_id = homework_id or str(uuid4())
+        body = build_homework(school_class, **overrides)
+        (await teacher_client.put(f"/homework/{homework_id}", json=body)).raise_for_status()
+        return homework_id
+
+    return assign
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 import secrets
 from uuid import uuid4
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from tierce.auth.passwords import hash_password
 from tierce.auth.service import start_device_session
@@ -39,6 +39,10 @@ class Factory:
         model = type(row)
         async with self.session_factory.begin() as session:
             await session.execute(update(model).where(model.id == row.id).values(values))
+
+    async def list_rows(self, model, **filters):
+        async with self.session_factory() as session:
+            return list(await session.scalars(select(model).filter_by(**filters)))
 
     async def create_user(self, password=PASSWORD, **overrides):
         identifier = f"user-{uuid4().hex[:8]}"

@@ -20,6 +20,9 @@ from tierce.database import open_transaction
 from tierce.errors import DomainError
 from tierce.models import Role
 from tierce.progress import ranking
+from tierce.roster.parsing import parse_roster
+from tierce.roster.problems import RosterError
+from tierce.roster.tables import MAX_FILE_BYTES
 from tierce.users.schemas import UserCreate
 from tierce.users.service import create_user
 
@@ -87,6 +90,17 @@ def load_curriculum() -> None:
     """Install or update the curriculum. Running it again changes nothing."""
     run_transaction(install_curriculum)
     typer.echo("The curriculum is up to date.")
+
+
+@cli.command()
+def check_roster(file: typer.FileBinaryRead) -> None:
+    """Print the normalised rows of a roster as JSON. It needs no database or settings."""
+    try:
+        rows = parse_roster(file.read(MAX_FILE_BYTES + 1))
+    except RosterError as error:
+        raise SystemExit(str(error)) from error
+    records = [row.model_dump(exclude={"line_number"}) for row in rows]
+    typer.echo(json.dumps(records, ensure_ascii=False, indent=2))
 
 
 @cli.command()

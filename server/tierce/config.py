@@ -3,11 +3,19 @@
 from pathlib import Path
 from typing import Literal
 
+from fastapi.telemetry import TelemetryConfig
 from pydantic import EmailStr, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 12
+# The product promises no measurement, whatever OTEL_* variables the host sets.
+NO_TELEMETRY: TelemetryConfig = {
+    "auto_configure": False,
+    "tracing": False,
+    "metrics": False,
+    "logs": False,
+}
 
 
 class DatabaseSettings(BaseSettings):

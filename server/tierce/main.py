@@ -6,9 +6,10 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from tierce.admin.app import mount_console
 from tierce.api import api_router
 from tierce.chat.hub import ChatHub
-from tierce.config import Settings, SmtpSettings
+from tierce.config import NO_TELEMETRY, Settings, SmtpSettings
 from tierce.database import create_database_engine, create_session_factory
 from tierce.error_handlers import register_error_handlers
 from tierce.log_redaction import install_log_redaction
@@ -37,8 +38,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
         title="Tierce",
         lifespan=manage_lifespan,
         openapi_url=None,
-        # The product promises no measurement, whatever OTEL_* variables the host sets.
-        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
+        telemetry=NO_TELEMETRY,
     )
     app.state.settings = settings
     app.state.chat_hub = chat_hub
@@ -48,6 +48,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.include_router(api_router)
     register_error_handlers(app)
+    mount_console(app, settings)
     return app
 
 

@@ -2,8 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tierce.chat.messages import report_message, store_message
-from tierce.chat.schemas import SendFrame
+from tests.chat.actions import post_message, post_reports
 from tierce.chat.subscriber import MAX_QUEUED_FRAMES, Subscriber
 from tierce.errors import ForbiddenError, RateLimitError
 
@@ -11,22 +10,7 @@ from tierce.errors import ForbiddenError, RateLimitError
 @pytest.fixture
 def post_messages(session_factory, thread):
     async def post(author, count):
-        frames = [
-            SendFrame(type="message", thread_id=thread.id, text="Hello", client_id=str(uuid4()))
-            for _ in range(count)
-        ]
-        async with session_factory.begin() as session:
-            return [await store_message(session, author, frame) for frame in frames]
-
-    return post
-
-
-@pytest.fixture
-def post_reports(session_factory):
-    async def post(message_id, reporters):
-        for reporter in reporters:
-            async with session_factory.begin() as session:
-                await report_message(session, reporter, message_id)
+        return [await post_message(session_factory, author, thread) for _ in range(count)]
 
     return post
 
@@ -88,33 +72,33 @@ async def test_unread_count_leaves_out_read_and_own_messages(
 
 
 async def test_three_reporters_hide_the_text(
-    student_client, student, factory, school_class, thread, post_messages, post_reports
+    student_client, student, factory, school_class, thread, post_messages, session_factory
 ):
     [message_id] = await post_messages(student, 1)
     reporters = [await factory.create_user(class_id=school_class.id) for _ in range(3)]
 
-    await post_reports(message_id, reporters)
+    await post_reports(session_factory, message_id, reporters)
 
     [message] = (await student_client.get(f"/threads/{thread.id}/messages")).json()
     assert (message["state"], message["text"]) == ("hidden", "")
 
 
 async def test_one_reporter_counts_once(
-    student_client, student, teacher, post_messages, post_reports
+    student_client, student, teacher, post_messages, session_factory
 ):
     [message_id] = await post_messages(student, 1)
 
-    await post_reports(message_id, [teacher] * 3)
+    await post_reports(session_factory, message_id, [teacher] * 3)
 
     assert (await student_client.get("/threads")).json()[0]["lastMessage"]["state"] == "sent"
 
 
-async def test_outsider_cannot_report(student, factory, post_messages, post_reports):
+async def test_outsider_cannot_report(student, factory, post_messages, session_factory):
     [message_id] = await post_messages(student, 1)
     outsider = await factory.create_user()
 
     with pytest.raises(ForbiddenError):
-        await post_reports(message_id, [outsider])
+        await post_reports(session_factory, message_id, [outsider])
 
 
 async def test_61st_message_of_a_minute_is_refused(student, post_messages):

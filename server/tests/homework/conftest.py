@@ -1,21 +1,6 @@
-from uuid import uuid4
-
 import pytest
 
-from tests.homework.actions import build_homework, submit_homework
-
-
-@pytest.fixture
-def assign_homework(teacher_client, school_class, student):
-    """Returns a function that assigns homework to the class of `student` and returns its id."""
-
-    async def assign(homework_id=None, **overrides):
-        homework_id = homework_id or str(uuid4())
-        body = build_homework(school_class, **overrides)
-        (await teacher_client.put(f"/homework/{homework_id}", json=body)).raise_for_status()
-        return homework_id
-
-    return assign
+from tests.homework.actions import submit_homework
 
 
 @pytest.fixture

@@ -7,10 +7,10 @@ other must keep a failed attempt counted although it raises.
 import logging
 from datetime import timedelta
 
+from tierce.auth.code_mail import build_code_mail
 from tierce.auth.codes import issue_code, redeem_code
 from tierce.auth.credentials import require_active_user
 from tierce.auth.passwords import hash_password
-from tierce.auth.reset_mail import build_reset_mail
 from tierce.auth.schemas import ForgotPasswordRequest, ResetPasswordRequest
 from tierce.auth.service import revoke_all_device_sessions
 from tierce.config import Settings
@@ -39,7 +39,7 @@ async def send_reset_code(
                 return
             await consume_rate_limit(session, RESET_REQUEST_LIMIT, user.identifier)
             code = await issue_code(session, settings, user.id, CodePurpose.RESET)
-        await mailer.send_mail(build_reset_mail(user, code, request.language))
+        await mailer.send_mail(build_code_mail(user, code, CodePurpose.RESET, request.language))
     except (RateLimitError, OSError) as error:
         logger.warning("Reset mail was not sent: error_type=%s", type(error).__name__)
 

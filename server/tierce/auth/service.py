@@ -37,7 +37,7 @@ async def refresh_device_session(
 ) -> TokenResponse:
     """Extend the session. The refresh token is not rotated, so a lost response is harmless."""
     device_session_id = decode_refresh_token(refresh_token, settings.secret_key)
-    user = await _get_session_user(session, device_session_id)
+    user = await get_session_user(session, device_session_id)
     require_active_user(user)
     await session.execute(
         update(DeviceSession)
@@ -53,7 +53,7 @@ async def resolve_access_token(session: AsyncSession, settings: Settings, token:
 
 
 async def get_active_session_user(session: AsyncSession, device_session_id: UUID) -> User:
-    user = await _get_session_user(session, device_session_id)
+    user = await get_session_user(session, device_session_id)
     if not user.active:
         # 401 makes the app refresh, and the refresh's 403 tells it why the session ended.
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, "the account has active=false")
@@ -71,7 +71,7 @@ async def revoke_all_device_sessions(session: AsyncSession, user_id: UUID) -> No
     await session.execute(delete(DeviceSession).where(DeviceSession.user_id == user_id))
 
 
-async def _get_session_user(session: AsyncSession, device_session_id: UUID) -> User:
+async def get_session_user(session: AsyncSession, device_session_id: UUID) -> User:
     user = await session.scalar(
         select(User)
         .join(DeviceSession)

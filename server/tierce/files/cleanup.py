@@ -1,8 +1,9 @@
 from datetime import datetime, timedelta
 from pathlib import Path
 
-from sqlalchemy import ColumnElement, delete, exists
+from sqlalchemy import ColumnElement, delete, event, exists
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from tierce.files.storage import get_file_path
 from tierce.models import Base, StoredFile
@@ -22,8 +23,13 @@ async def delete_unattached_files(
         if foreign_key.column.table is StoredFile.__table__
     ]
     statement = delete(StoredFile).where(condition, *(~reference for reference in references))
-    for file_id in await session.scalars(statement.returning(StoredFile.id)):
-        get_file_path(media_directory, file_id).unlink(missing_ok=True)
+    file_ids = (await session.scalars(statement.returning(StoredFile.id))).all()
+
+    # A rollback restores the rows, so their content must still exist then.
+    @event.listens_for(session.sync_session, "after_commit", once=True)
+    def delete_content(_session: Session) -> None:
+        for file_id in file_ids:
+            get_file_path(media_directory, file_id).unlink(missing_ok=True)
 
 
 async def delete_expired_files(session: AsyncSession, media_directory: Path, now: datetime) -> None:
