@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select, true
+from sqlalchemy import Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -15,6 +15,7 @@ from tierce.homework.schemas import (
 from tierce.homework.visibility import (
     RECIPIENTS,
     is_managed_by,
+    is_visible_recipient,
     select_visible_homework,
     select_visible_submissions,
 )
@@ -24,6 +25,7 @@ from tierce.users.visibility import select_visible_user_ids
 
 MAX_HOMEWORK_COUNT = 200
 MAX_SUBMISSION_COUNT = 500
+EMPTY_COUNTS = HomeworkCounts(student_count=0, submitted_count=0, corrected_count=0)
 
 SUBMISSION_SUMMARY_OPTIONS = (
     joinedload(Submission.homework, innerjoin=True).load_only(Homework.title),
@@ -64,32 +66,22 @@ async def list_teacher_homework(session: AsyncSession, teacher: User) -> list[Ho
         Submission.homework_id == RECIPIENTS.c.homework_id,
         Submission.student_id == RECIPIENTS.c.student_id,
     )
-    counts = (
+    rows = await session.execute(
         select(
+            RECIPIENTS.c.homework_id,
             func.count().label("student_count"),
             func.count(Submission.id).label("submitted_count"),
             func.count(Submission.corrected_at).label("corrected_count"),
         )
-        .select_from(RECIPIENTS)
         .outerjoin(Submission, is_recipient_submission)
-        .where(
-            RECIPIENTS.c.homework_id == Homework.id,
-            RECIPIENTS.c.student_id.in_(select_visible_user_ids(teacher)),
-        )
-        .correlate(Homework)
-        .lateral()
+        .where(is_visible_recipient(teacher))
+        .group_by(RECIPIENTS.c.homework_id)
     )
-    rows = await session.execute(
-        _select_latest_homework(teacher)
-        .where(is_managed_by(teacher))
-        .join(counts, true())
-        .add_columns(counts)
-    )
-    responses = []
-    for row in rows:
-        response = HomeworkResponse.model_validate(row.Homework)
-        response.counts = HomeworkCounts.model_validate(row)
-        responses.append(response)
+    counts_by_homework_id = {row.homework_id: HomeworkCounts.model_validate(row) for row in rows}
+    query = _select_latest_homework(teacher).where(is_managed_by(teacher))
+    responses = [HomeworkResponse.model_validate(row) for row in await session.scalars(query)]
+    for response in responses:
+        response.counts = counts_by_homework_id.get(response.id, EMPTY_COUNTS)
     return responses
 
 

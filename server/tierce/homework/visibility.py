@@ -1,8 +1,8 @@
 """Who receives homework, and who may see it and its submissions."""
 
-from sqlalchemy import ColumnElement, Select, func, or_, select, union
+from sqlalchemy import ColumnElement, Select, any_, func, or_, select, union
 
-from tierce.models import Homework, HomeworkStudent, Role, Submission, User
+from tierce.models import Homework, HomeworkStudent, Submission, User
 from tierce.users.visibility import select_visible_user_ids
 
 # The pairs (homework_id, student_id). A newcomer does not owe what was over before they enrolled,
@@ -21,17 +21,19 @@ RECIPIENTS = union(
 ).subquery("recipients")
 
 
+def is_visible_recipient(viewer: User) -> ColumnElement[bool]:
+    # PostgreSQL pushes an array into the branches of the union, where indexes apply. With `IN`
+    # it would compute the recipients of the whole school first.
+    user_ids = func.array(select_visible_user_ids(viewer).scalar_subquery())
+    return RECIPIENTS.c.student_id == any_(user_ids)
+
+
 def select_visible_homework(viewer: User) -> Select[Homework]:
     """What a student has received; what a teacher has assigned or their students have received."""
-    received_ids = select(RECIPIENTS.c.homework_id)
-    if viewer.role != Role.TEACHER:
-        own_ids = received_ids.where(RECIPIENTS.c.student_id == viewer.id)
-        return select(Homework).where(Homework.id.in_(own_ids))
-    has_visible_recipient = received_ids.where(
-        RECIPIENTS.c.homework_id == Homework.id,
-        RECIPIENTS.c.student_id.in_(select_visible_user_ids(viewer)),
-    ).exists()
-    return select(Homework).where(or_(Homework.teacher_id == viewer.id, has_visible_recipient))
+    received_ids = select(RECIPIENTS.c.homework_id).where(is_visible_recipient(viewer))
+    return select(Homework).where(
+        or_(Homework.teacher_id == viewer.id, Homework.id.in_(received_ids))
+    )
 
 
 def select_visible_submissions(viewer: User) -> Select[Submission]:
