@@ -23,7 +23,7 @@ export const students: Translation<typeof en.students> = {
   },
   overview: {
     title: "Vue de la classe",
-    summary: "Fautes et grades en {{name}}",
+    summary: "{{name}} : fautes, grades",
     loadFailed: "Fautes de la classe non chargées",
     errorsHint: "Comptées sur les 10 derniers essais de chaque élève cette année.",
     noErrors: "Aucune faute relevée",

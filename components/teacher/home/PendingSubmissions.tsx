@@ -7,7 +7,7 @@ import type { SubmissionSummary } from "@/types/resources";
 
 import SubmissionRow from "../homework/SubmissionRow";
 
-const MAX_ROW_COUNT = 4;
+const MAX_ROW_COUNT = 3;
 
 type PendingSubmissionsProps = { submissions: readonly SubmissionSummary[] };
 

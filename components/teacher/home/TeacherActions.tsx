@@ -38,5 +38,5 @@ export default function TeacherActions({ nextSubmission }: TeacherActionsProps):
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, minHeight: 48, paddingHorizontal: SPACING.sm },
+  action: { flexGrow: 1, flexShrink: 1, minHeight: 48, paddingHorizontal: SPACING.sm },
 });

@@ -23,19 +23,8 @@ RECENT_ATTEMPT_COUNT = 10
 async def list_students(session: AsyncSession, teacher: User) -> list[StudentResponse]:
     now = datetime.now(UTC)
     year = get_school_year(await get_school_settings(session), now)
-    is_own_submission = and_(
-        Submission.homework_id == Homework.id, Submission.student_id == User.id
-    )
-    count_overdue = (
-        select(func.count())
-        .select_from(RECIPIENTS)
-        .join(Homework, Homework.id == RECIPIENTS.c.homework_id)
-        .outerjoin(Submission, is_own_submission)
-        .where(RECIPIENTS.c.student_id == User.id, Homework.due_at < now, Submission.id.is_(None))
-        .correlate(User)
-    )
-    rows = await session.execute(
-        select(User, SchoolClass, YearGrade.grade, count_overdue.scalar_subquery())
+    result = await session.execute(
+        select(User, SchoolClass, YearGrade.grade)
         .options(load_only(User.first_name, User.last_name))
         .outerjoin(SchoolClass, SchoolClass.id == User.class_id)
         .outerjoin(
@@ -44,15 +33,17 @@ async def list_students(session: AsyncSession, teacher: User) -> list[StudentRes
         .where(_is_student_of(teacher))
         .order_by(User.last_name, User.first_name, User.id)
     )
+    rows = result.all()
+    overdue_counts = await _count_overdue_homework(session, [row.User.id for row in rows], now)
     return [
         StudentResponse(
             id=student.id,
             display_name=student.display_name,
             school_class=ClassResponse.model_validate(school_class) if school_class else None,
             grade=grade,
-            overdue_count=overdue_count,
+            overdue_count=overdue_counts.get(student.id, 0),
         )
-        for student, school_class, grade, overdue_count in rows
+        for student, school_class, grade in rows
     ]
 
 
@@ -74,6 +65,23 @@ async def list_class_errors(
         .where(User.class_id == class_id, _is_student_of(teacher))
     )
     return await list_frequent_errors(session, Attempt.id.in_(attempt_ids))
+
+
+async def _count_overdue_homework(
+    session: AsyncSession, student_ids: list[UUID], now: datetime
+) -> dict[UUID, int]:
+    received = select(RECIPIENTS).where(RECIPIENTS.c.student_id.in_(student_ids))
+    submitted = select(Submission.homework_id, Submission.student_id).where(
+        Submission.student_id.in_(student_ids)
+    )
+    missing = received.except_(submitted).subquery()
+    due_at = select(Homework.due_at).where(Homework.id == missing.c.homework_id).scalar_subquery()
+    rows = await session.execute(
+        select(missing.c.student_id, func.count().filter(due_at < now)).group_by(
+            missing.c.student_id
+        )
+    )
+    return dict(rows.all())
 
 
 def _is_student_of(teacher: User) -> ColumnElement[bool]:

@@ -52,7 +52,7 @@ async def update_sessions(
     session: AsyncSession, teacher: User, session_id: UUID, fields: ClassSessionUpdate
 ) -> None:
     """Later sessions receive only what changed, and keep a note of their own."""
-    previous = await _get_own_session(session, teacher, session_id)
+    previous = await _lock_own_session(session, teacher, session_id)
     if fields.class_id != previous.class_id:
         await check_class_membership(session, teacher, fields.class_id)
     time_zone = (await get_school_settings(session)).time_zone
@@ -80,14 +80,15 @@ async def update_sessions(
 async def set_cancellation(
     session: AsyncSession, teacher: User, session_id: UUID, fields: CancellationUpdate
 ) -> None:
-    await _get_own_session(session, teacher, session_id)
+    await _lock_own_session(session, teacher, session_id)
     for row in await _lock_sessions(session, session_id, fields.scope):
         row.is_cancelled = fields.is_cancelled
 
 
-async def _get_own_session(
+async def _lock_own_session(
     session: AsyncSession, teacher: User, session_id: UUID
 ) -> ClassSessionResponse:
+    await session.get(ClassSession, session_id, with_for_update=True)
     class_session = await get_session(session, teacher, session_id)
     if class_session.teacher_id != teacher.id:
         detail = f"session_id={session_id} belongs to another teacher"
@@ -98,7 +99,7 @@ async def _get_own_session(
 async def _lock_sessions(
     session: AsyncSession, session_id: UUID, scope: SeriesScope
 ) -> Sequence[ClassSession]:
-    first_row = await session.get_one(ClassSession, session_id, with_for_update=True)
+    first_row = await session.get_one(ClassSession, session_id)
     if scope == "single":
         return [first_row]
     rows = await session.scalars(
