@@ -43,7 +43,7 @@ export const homework: Translation<typeof en.homework> = {
     newScore: "Écrire une partition",
     open: "Ouvrir",
     attach: "Joindre une partition ou un fichier",
-    replace: "Rendre une autre partition ou un fichier",
+    replace: "Rendre un autre document",
     replaceable: "Vous pouvez le rendre à nouveau jusqu’à sa correction.",
     locked: "Verrouillé depuis la correction.",
     play: "Écouter",

@@ -76,7 +76,7 @@ export default function CorrectionWorkspace({
         hint={correction.isDraftSaved ? t("draftSaved") : undefined}
         multiline
         maxLength={MAX_LONG_TEXT_LENGTH}
-        defaultValue={draft.comment}
+        value={draft.comment}
         onChangeText={(comment) => updateDraft({ comment })}
       />
       {(submission.file ?? draft.annotatedFile) && (
