@@ -11,7 +11,7 @@ from fastapi.staticfiles import StaticFiles
 from dev.demo.people import get_current_school_year
 from tierce.auth.passwords import hash_password
 from tierce.dependencies import AppSettings, DatabaseSession
-from tierce.models import ClassTeacher, Role, SchoolClass, User
+from tierce.models import ClassTeacher, Role, SchoolClass
 from tierce.progress import ranking
 from tierce.schemas import ApiModel
 from tierce.users.schemas import UserCreate
@@ -70,11 +70,6 @@ async def create_classroom(session: DatabaseSession, settings: AppSettings) -> C
     return ClassroomResponse(
         class_id=school_class.id, class_name=school_class.name, teacher=teacher, students=students
     )
-
-
-@router.post("/users/{user_id}/deactivate")
-async def deactivate_user(user_id: UUID, session: DatabaseSession) -> None:
-    (await session.get_one(User, user_id)).active = False
 
 
 @router.post("/grades")

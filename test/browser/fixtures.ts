@@ -10,6 +10,11 @@ export function getDemoAccount(identifier) {
   return demoAccounts.find((account) => account.identifier === identifier);
 }
 
+export async function fetchAccessToken(request, { identifier, password }) {
+  const response = await request.post("/auth/login", { data: { identifier, password } });
+  return (await response.json()).accessToken;
+}
+
 export const test = base.extend({
   /** The app on one phone. A console error or warning fails the test. */
   app: async ({ page, locale }, provide, testInfo) => {
@@ -40,9 +45,8 @@ export const test = base.extend({
 
   /** Returns a function that calls the API as an account and returns the parsed response. */
   callApi: async ({ request }, provide) => {
-    await provide(async ({ identifier, password }, method, url, data) => {
-      const login = await request.post("/auth/login", { data: { identifier, password } });
-      const headers = { Authorization: `Bearer ${(await login.json()).accessToken}` };
+    await provide(async (account, method, url, data) => {
+      const headers = { Authorization: `Bearer ${await fetchAccessToken(request, account)}` };
       const response = await request.fetch(url, { method, data, headers, failOnStatusCode: true });
       return response.status() === 204 ? undefined : response.json();
     });

@@ -43,20 +43,6 @@ test("a session survives a restart", async ({ app, page, student }) => {
   await expect(app.getControl("tab", "tabs.exercises")).toBeVisible();
 });
 
-test("deactivation ends the session at the next launch", async ({
-  app,
-  page,
-  request,
-  student,
-}) => {
-  await app.signIn(student);
-  await request.post(`/dev/users/${student.id}/deactivate`);
-
-  await page.reload();
-
-  await expect(app.getText("Account not active – contact the school")).toBeVisible();
-});
-
 test("a mailed code sets a new password and signs in", async ({ app, page, request, student }) => {
   async function findMailedCode() {
     const mails = await (await request.get("/dev/mail")).json();

@@ -198,7 +198,9 @@ main {
     gap: 8px;
     padding: 16px 4px 4px;
     nav {
-      flex-flow: row wrap;
+      flex-direction: row;
+      overflow-x: auto;
+      white-space: nowrap;
     }
   }
 }
