@@ -1,4 +1,6 @@
-import { eachWeekOfInterval, lightFormat, parseISO } from "date-fns";
+import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 
 import { EXERCISE_FAMILIES } from "@/constants/exercises";
 import { sumBy } from "@/music/arrays";

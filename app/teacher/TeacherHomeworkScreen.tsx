@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isPast } from "date-fns";
+import { isPast } from "date-fns/isPast";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,5 +1,6 @@
 import { TZDate } from "@date-fns/tz";
-import { format, isThisYear } from "date-fns";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";

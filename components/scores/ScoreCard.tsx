@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, format, isThisYear } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
 import { enGB } from "date-fns/locale/en-GB";
 import { fr } from "date-fns/locale/fr";
 import type { ReactNode } from "react";

@@ -1,4 +1,6 @@
-import { addWeeks, setHours, startOfToday } from "date-fns";
+import { addWeeks } from "date-fns/addWeeks";
+import { setHours } from "date-fns/setHours";
+import { startOfToday } from "date-fns/startOfToday";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 

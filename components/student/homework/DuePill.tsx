@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, isPast } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { isPast } from "date-fns/isPast";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
