@@ -38,7 +38,7 @@ async def create_homework(session: AsyncSession, settings: Settings, people: Dem
         ]
         for index, (student, status) in enumerate(zip(students, plan.statuses, strict=True)):
             # A student does not receive homework that was over before they enrolled.
-            student.created_at = min(student.created_at, homework.created_at)
+            student.enrolled_at = min(student.enrolled_at, homework.created_at)
             if status == "-":
                 continue
             submission = _build_submission(plan, homework, student, index)

@@ -65,7 +65,7 @@ def upgrade() -> None:
         sa.Column("class_id", sa.Uuid(), nullable=True),
         sa.Column("teacher_id", sa.Uuid(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("enrolled_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "role = 'student' OR (class_id IS NULL AND teacher_id IS NULL)",
             name=op.f("ck_users_only_students_are_enrolled"),

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.homework.actions import format_time_from_now
 from tierce.models import ClassSession, ClassTeacher, SchoolClass, User
 
 SESSION_FIELDS = {
@@ -24,6 +25,15 @@ async def weekly_sessions(console, factory, school_class, teacher):
         **SESSION_FIELDS,
     )
     return sorted(await factory.list_rows(ClassSession), key=lambda session: session.starts_at)
+
+
+async def move_student(console, student, school_class):
+    await console.submit_form(
+        f"/classes/{student.class_id}/move",
+        student_ids=[str(student.id)],
+        class_id=str(school_class.id),
+        teacher_id="",
+    )
 
 
 async def test_class_is_created_with_its_teacher(console, factory, teacher):
@@ -53,16 +63,24 @@ async def test_only_checked_students_are_moved(console, factory, school_class, s
     await factory.create_user(class_id=school_class.id)
     next_class = await factory.create_class(school_year="2027-2028")
 
-    await console.submit_form(
-        f"/classes/{school_class.id}/move",
-        student_ids=[str(student.id)],
-        class_id=str(next_class.id),
-        teacher_id="",
-    )
+    await move_student(console, student, next_class)
 
     assert [user.id for user in await factory.list_rows(User, class_id=next_class.id)] == [
         student.id
     ]
+
+
+async def test_moved_student_owes_no_past_homework(
+    console, factory, create_client, school_class, assign_homework
+):
+    newcomer = await factory.create_user(class_id=(await factory.create_class()).id)
+    await assign_homework(title="Over", dueAt=format_time_from_now(days=-1))
+    await assign_homework(title="Open")
+
+    await move_student(console, newcomer, school_class)
+
+    response = await (await create_client(newcomer)).get("/homework")
+    assert [item["title"] for item in response.json()] == ["Open"]
 
 
 async def test_timetable_lists_each_week_in_school_time(console, school_class, weekly_sessions):

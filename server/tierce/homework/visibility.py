@@ -16,7 +16,7 @@ RECIPIENTS = union(
     .where(
         Homework.is_for_whole_class,
         User.active,
-        User.created_at <= func.greatest(Homework.created_at, Homework.due_at),
+        User.enrolled_at <= func.greatest(Homework.created_at, Homework.due_at),
     ),
 ).subquery("recipients")
 

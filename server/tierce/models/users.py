@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, inspect
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from tierce.models.base import Base, get_current_time
 
@@ -52,7 +52,14 @@ class User(Base):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     active: Mapped[bool] = mapped_column(default=True)
-    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # When `class_id` last changed.
+    enrolled_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @validates("class_id")
+    def record_class_change(self, _key: str, class_id: UUID | None) -> UUID | None:
+        if inspect(self).persistent and class_id != self.class_id:
+            self.enrolled_at = get_current_time()
+        return class_id
 
     @property
     def display_name(self) -> str:

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Response
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, select
 from wtforms import Form, validators
 
 from tierce.admin import fields
@@ -77,11 +77,10 @@ async def move_students(page: AdminPage, class_id: UUID) -> Response:
     form.class_id.choices = [("", "–"), *await fields.list_class_choices(page.session)]
     form.teacher_id.choices = [("", translate_message(page.language, _("Unchanged"))), *teachers]
     if page.is_submitted and form.validate():
-        await page.session.execute(
-            update(User)
-            .where(User.id.in_(form.data["student_ids"]))
-            .values(class_id=form.class_id.data, teacher_id=form.teacher_id.data or User.teacher_id)
-        )
+        checked_students = select(User).where(User.id.in_(form.data["student_ids"]))
+        for student in await page.session.scalars(checked_students):
+            student.class_id = form.class_id.data
+            student.teacher_id = form.teacher_id.data or student.teacher_id
         return page.redirect_to("/classes", _("The students are moved."))
     return page.render_template(
         "form.html",
