@@ -9,7 +9,13 @@ from tierce.auth.large_body import create_large_body_route
 from tierce.dependencies import DatabaseSession
 from tierce.schemas import NonNegativeInt32
 from tierce.scores import service
-from tierce.scores.schemas import ScoreResponse, ScoreSave, ScoreSaveResponse, ScoreSummaryResponse
+from tierce.scores.schemas import (
+    ScoreResponse,
+    ScoreSave,
+    ScoreSaveResponse,
+    ScoreSummaryResponse,
+    ScoreVersionResponse,
+)
 
 MAX_SCORE_BODY_BYTES = 10 * 1024 * 1024
 
@@ -33,6 +39,17 @@ async def get_score(score_id: UUID, session: DatabaseSession, user: CurrentUser)
     return ScoreResponse.model_validate(await service.get_score(session, user, score_id))
 
 
+@router.get("/scores/{score_id}/version")
+async def get_score_version(
+    score_id: UUID,
+    device_id: Annotated[UUID, Query(alias="deviceId")],
+    session: DatabaseSession,
+    user: CurrentUser,
+) -> ScoreVersionResponse:
+    """Lets the owner's device tell a deletion or an update from a restored backup."""
+    return await service.get_score_version(session, user, score_id, device_id)
+
+
 @upload_router.put("/scores/{score_id}")
 async def save_score(
     score_id: UUID, body: ScoreSave, session: DatabaseSession, user: CurrentUser
@@ -42,6 +59,7 @@ async def save_score(
     return ScoreSaveResponse(
         score=ScoreSummaryResponse.model_validate(score),
         is_current=score.device_id == body.device_id,
+        is_superseded=service.find_last_save_id(score, body.device_id) != body.save_id,
         conflict_copy=ScoreSummaryResponse.model_validate(conflict_copy) if conflict_copy else None,
     )
 

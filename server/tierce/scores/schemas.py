@@ -38,4 +38,13 @@ class ScoreResponse(ScoreSummaryResponse):
 class ScoreSaveResponse(ApiModel):
     score: ScoreSummaryResponse
     is_current: Annotated[bool, Field(description="False if another device's version is newer")]
+    is_superseded: Annotated[
+        bool, Field(description="True if ignored for this device's save with a later `updatedAt`")
+    ]
     conflict_copy: ScoreSummaryResponse | None
+
+
+class ScoreVersionResponse(ApiModel):
+    revision: Annotated[int, Field(description="0 if the server has no record of the score")]
+    is_deleted: bool
+    last_save_id: Annotated[UUID | None, Field(description="The last save of the asking device")]

@@ -9,8 +9,10 @@ from sqlalchemy.orm import undefer
 
 from tierce.errors import ErrorCode, ForbiddenError, NotFoundError
 from tierce.models import Score, User
-from tierce.scores.schemas import ScoreSave
+from tierce.scores.schemas import ScoreSave, ScoreVersionResponse
 from tierce.users.visibility import select_visible_user_ids
+
+REVISION_EPOCH = datetime(2025, 1, 1, tzinfo=UTC)
 
 
 def select_visible_scores(viewer: User) -> Select[Score]:
@@ -31,11 +33,25 @@ async def get_score(session: AsyncSession, viewer: User, score_id: UUID) -> Scor
     return score
 
 
+async def get_score_version(
+    session: AsyncSession, owner: User, score_id: UUID, device_id: UUID
+) -> ScoreVersionResponse:
+    score = await session.get(Score, score_id)
+    if score is None or score.owner_id != owner.id:
+        return ScoreVersionResponse(revision=0, is_deleted=False, last_save_id=None)
+    return ScoreVersionResponse(
+        revision=score.revision,
+        is_deleted=score.deleted,
+        last_save_id=find_last_save_id(score, device_id),
+    )
+
+
 async def save_score(
     session: AsyncSession, owner: User, score_id: UUID, save: ScoreSave
 ) -> tuple[Score, Score | None]:
     """Apply `save`; return the score and, after a divergence, the copy of the older version."""
-    save = save.model_copy(update={"updated_at": min(save.updated_at, datetime.now(UTC))})
+    device_time = save.updated_at
+    save = save.model_copy(update={"updated_at": min(device_time, datetime.now(UTC))})
     # A new score starts as a deleted row, so that concurrent first saves wait on one lock.
     await session.execute(
         insert(Score)
@@ -46,8 +62,8 @@ async def save_score(
     score = await session.get_one(Score, score_id, with_for_update=True)
     require_owner(score, owner)
 
-    is_replay = score.last_save_ids.get(str(save.device_id)) == str(save.save_id)
-    is_superseded = score.device_id == save.device_id and save.updated_at < score.updated_at
+    is_replay = find_last_save_id(score, save.device_id) == save.save_id
+    is_superseded = score.device_id == save.device_id and device_time < score.updated_at
     if is_replay or is_superseded:
         return score, None
     score.last_save_ids = score.last_save_ids | {str(save.device_id): str(save.save_id)}
@@ -76,6 +92,16 @@ def require_owner(score: Score, user: User) -> None:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"score_id={score.id} belongs to another user")
 
 
+def find_last_save_id(score: Score, device_id: UUID) -> UUID | None:
+    save_id = score.last_save_ids.get(str(device_id))
+    return UUID(save_id) if save_id else None
+
+
+def compute_next_revision(revision: int) -> int:
+    """Follow the clock in seconds, so that a restored backup never reissues a revision."""
+    return max(revision + 1, int((datetime.now(UTC) - REVISION_EPOCH).total_seconds()))
+
+
 def has_diverged(score: Score, base_revision: int, device_id: UUID) -> bool:
     # A device that missed the response to its own save has an old base, but no divergence.
     return score.revision != base_revision and score.device_id != device_id
@@ -87,7 +113,7 @@ def apply_save(score: Score, save: ScoreSave) -> None:
     score.staves = save.staves
     score.updated_at = save.updated_at
     score.device_id = save.device_id
-    score.revision += 1
+    score.revision = compute_next_revision(score.revision)
     score.deleted = False
     score.is_conflict_copy = False
 
