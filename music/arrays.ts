@@ -52,3 +52,8 @@ export function findMinIndex<Item>(
   const values = items.map(getValue);
   return values.indexOf(Math.min(...values));
 }
+
+export function computeMedian(values: ArrayLike<number>): number {
+  const sortedValues = Float64Array.from(values).sort();
+  return sortedValues[Math.floor(sortedValues.length / 2)] ?? NaN;
+}

@@ -14,7 +14,7 @@ export interface SchoolClock {
 }
 
 /** Uses `Intl` directly, because `@date-fns/tz` needs large polyfills on Hermes. */
-export function readSchoolClock(now: Date, timeZone: string): SchoolClock {
+export function readSchoolClock(now: Date, timeZone: string | undefined): SchoolClock {
   // The Swedish locale writes dates and times as ISO 8601 does.
   const formatNow = (options: Intl.DateTimeFormatOptions): string =>
     new Intl.DateTimeFormat("sv-SE", { ...options, timeZone }).format(now);

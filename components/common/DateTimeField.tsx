@@ -1,6 +1,6 @@
-import { TZDate } from "@date-fns/tz";
 import { format } from "date-fns/format";
 import { isThisYear } from "date-fns/isThisYear";
+import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
@@ -9,6 +9,7 @@ import { RADII, SPACING } from "@/constants/theme";
 import { useDevice } from "@/context/DeviceContext";
 import { createStyleHook, useTheme } from "@/context/ThemeContext";
 import { useLocale } from "@/hooks/useLocale";
+import { readSchoolClock } from "@/utils/schoolTime";
 
 import AppText from "./AppText";
 import BottomSheet from "./BottomSheet";
@@ -42,9 +43,8 @@ export default function DateTimeField({
   const { Picker, isDialog } = useDevice().dateTimePicker;
   const [isOpen, setIsOpen] = useState(false);
   const datePattern = isThisYear(value) ? "EEEE d MMMM" : "EEE d MMM y";
-  const text = format(new TZDate(value, timeZone), mode === "date" ? datePattern : "HH:mm", {
-    locale,
-  });
+  const { day, time } = readSchoolClock(value, timeZone);
+  const text = mode === "date" ? format(parseISO(day), datePattern, { locale }) : time;
   const closePicker = (): void => setIsOpen(false);
 
   function openPicker(): void {

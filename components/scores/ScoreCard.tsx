@@ -1,8 +1,5 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { isThisYear } from "date-fns/isThisYear";
-import { enGB } from "date-fns/locale/en-GB";
-import { fr } from "date-fns/locale/fr";
+import { isToday } from "date-fns/isToday";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -18,14 +15,13 @@ import ScoreHomeworkPill from "@/components/student/homework/ScoreHomeworkPill";
 import { SPACING } from "@/constants/theme";
 import { createStyleHook } from "@/context/ThemeContext";
 import { useScorePreview } from "@/hooks/scores/useScorePreview";
-import { useLocale } from "@/hooks/useLocale";
+import { useDayLabel } from "@/hooks/useDayLabel";
 import { getStaffCount } from "@/music/editing/staves";
 import type { ScoreRecord } from "@/store/scores/scores.slice";
 
 const THUMBNAIL_HEIGHT = 132;
 /** By staff count. A taller system takes the last size, and is cropped. */
 const THUMBNAIL_STAFF_SPACES = [6, 5.4, 3.6, 3];
-const DAYS_PER_WEEK = 7;
 
 type ScoreCardProps = {
   record: ScoreRecord;
@@ -36,17 +32,12 @@ type ScoreCardProps = {
 export default function ScoreCard({ record, onOpen, onOpenMenu }: ScoreCardProps): ReactNode {
   const { t } = useTranslation("scores");
   const styles = useStyles();
-  const locale = { en: enGB, fr }[useLocale().language];
+  const formatDay = useDayLabel();
   const preview = useScorePreview(record);
-
-  function formatEditDate(date: Date): string {
-    const dayCount = differenceInCalendarDays(new Date(), date);
-    if (dayCount <= 1) {
-      return dayCount === 1 ? t("yesterday") : t("today", { time: format(date, "H:mm") });
-    }
-    const datePattern = isThisYear(date) ? "d MMMM" : "d MMM y";
-    return format(date, dayCount < DAYS_PER_WEEK ? "EEEE" : datePattern, { locale });
-  }
+  const editDate = new Date(record.updatedAt);
+  const editLabel = isToday(editDate)
+    ? t("today", { time: format(editDate, "H:mm") })
+    : formatDay(editDate);
 
   return (
     <Card isFlush>
@@ -70,7 +61,7 @@ export default function ScoreCard({ record, onOpen, onOpenMenu }: ScoreCardProps
             {record.title}
           </AppText>
           <AppText variant="footnote" color="textMuted" numberOfLines={1}>
-            {formatEditDate(new Date(record.updatedAt))}
+            {editLabel}
           </AppText>
         </View>
         <View style={styles.pill}>

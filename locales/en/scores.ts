@@ -18,7 +18,6 @@ export const scores = {
   noMatchHint: "Check the spelling, or try fewer words.",
   loadFailed: "Your scores could not be loaded",
   today: "Today, {{time}}",
-  yesterday: "Yesterday",
   actions: "Options for {{title}}",
   rename: "Rename",
   duplicate: "Duplicate",

@@ -21,7 +21,6 @@ export const scores: Translation<typeof en.scores> = {
   noMatchHint: "Vérifiez l’orthographe, ou essayez avec moins de mots.",
   loadFailed: "Impossible de charger vos partitions",
   today: "Auj., {{time}}",
-  yesterday: "Hier",
   actions: "Options de {{title}}",
   rename: "Renommer",
   duplicate: "Dupliquer",

@@ -14,11 +14,6 @@ export function measureLevelDb(samples: Float32Array): number {
   return convertPowerToDb(energy / samples.length);
 }
 
-export function computeMedian(values: ArrayLike<number>): number {
-  const sortedValues = Float64Array.from(values).sort();
-  return sortedValues[Math.floor(sortedValues.length / 2)] ?? NaN;
-}
-
 /** Fits a parabola to three equally spaced values; `offset` is from the middle one. */
 export function interpolatePeak(
   before: number,

@@ -1,4 +1,4 @@
-import { Interval as TonalInterval } from "tonal";
+import * as TonalInterval from "@tonaljs/interval";
 
 import { getItem } from "../arrays";
 import {

@@ -1,4 +1,4 @@
-import { Note } from "tonal";
+import * as Note from "@tonaljs/note";
 
 import { createSampleAnswer } from "@/dev/sampleAnswers";
 import { I18N_BY_LANGUAGE } from "@/locales/i18n";

@@ -1,4 +1,4 @@
-import { Note } from "tonal";
+import * as Note from "@tonaljs/note";
 
 import { enterAnswer, getPianoKey, openExercise, playChords } from "../browser/exerciseActions";
 import { expect, test } from "../browser/fixtures";

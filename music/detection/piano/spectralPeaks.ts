@@ -1,4 +1,5 @@
-import { computeMedian, convertPowerToDb, interpolatePeak } from "../signal";
+import { computeMedian } from "../../arrays";
+import { convertPowerToDb, interpolatePeak } from "../signal";
 import { SAMPLE_RATE_HZ, SpectrumAnalyzer } from "./spectrum";
 
 export const DYNAMIC_RANGE_DB = 60;

@@ -1,5 +1,3 @@
-import { getItem } from "../../arrays";
-import { computeMedian } from "../signal";
 import {
   findAttackEnd,
   findLevelDip,
@@ -8,6 +6,7 @@ import {
   type VoicedFrame,
 } from "./noteBoundaries";
 import type { PitchFrame } from "./pitchTracker";
+import { computeMedian, getItem } from "../../arrays";
 
 /** Bounds the work per frame during a very long note. */
 const MAX_OPEN_FRAME_COUNT = 300;

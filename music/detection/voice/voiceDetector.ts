@@ -1,9 +1,8 @@
-import { sumBy } from "../../arrays";
-import { computeMedian } from "../signal";
 import { isSameSungNote } from "./intonation";
 import type { VoicedFrame } from "./noteBoundaries";
 import { NoteSegmenter } from "./noteSegmenter";
 import { PitchTracker } from "./pitchTracker";
+import { computeMedian, sumBy } from "../../arrays";
 
 // In frames of 10 ms.
 const HOLD_FRAME_COUNT = 48;
