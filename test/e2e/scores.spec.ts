@@ -23,7 +23,7 @@ async function exportFirstMeasure(app) {
 
 test.beforeEach(({ app, student }) => app.signIn(student));
 
-test("staves and voices are restored after a restart", async ({ app, page }) => {
+test("acceptance 3: staves and voices are restored after a restart", async ({ app, page }) => {
   await createScoreFromTemplate(app, "Study", "melody");
   for (let count = 0; count < 2; count++) {
     await selectMenuItem(app, "editor:sheets.staff");
@@ -44,7 +44,7 @@ test("staves and voices are restored after a restart", async ({ app, page }) => 
   expect([formatVoice(score), formatVoice(score, 0, 1)]).toEqual(["G4 A4 r/2", "E4 F4 s/2"]);
 });
 
-test("an exported score has the same notes in MIDI and after an import", async ({ app }) => {
+test("acceptance 4: MIDI and re-imported MusicXML have the score's notes", async ({ app }) => {
   await createScoreFromTemplate(app, "Chorale");
   await selectMenuItem(app, "editor:menu.exportMidi");
   await expect(app.getText("Add at least one note")).toBeVisible();
@@ -62,7 +62,7 @@ test("an exported score has the same notes in MIDI and after an import", async (
   expect(formatVoice(await exportFirstMeasure(app))).toBe("E4 F#4 G4 r");
 });
 
-test("print receives the engraved score under its title", async ({ app, page }) => {
+test("acceptance 5: print receives the engraved score under its title", async ({ app, page }) => {
   const title = '<b>Chœur & "fa♯"';
   await createScoreFromTemplate(app, title);
   await pressPianoKeys(app, "G4");
