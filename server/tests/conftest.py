@@ -9,7 +9,7 @@ from tests.homework.actions import build_homework
 from tierce.config import Settings
 from tierce.curriculum.loader import install_curriculum
 from tierce.main import create_app
-from tierce.models import Base, Role, Thread
+from tierce.models import Role, Thread
 
 
 @pytest.fixture(scope="session")
@@ -43,9 +43,7 @@ async def app(running_app):
     running_app.state.mailer = RecordingMailer()
     for path in running_app.state.settings.media_directory.iterdir():
         path.unlink()
-    async with running_app.state.session_factory.begin() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            await session.execute(table.delete())
+    await Factory(running_app.state.session_factory, running_app.state.settings).delete_all_rows()
     return running_app
 
 

@@ -1,15 +1,23 @@
 import secrets
 from uuid import uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import select, text, update
 
 from tierce.auth.passwords import hash_password
 from tierce.auth.service import start_device_session
-from tierce.models import ClassTeacher, Role, SchoolClass, User
+from tierce.models import Base, ClassTeacher, Role, SchoolClass, User
 from tierce.school.schemas import SchoolSettingsFields
 from tierce.school.service import save_school_settings
 
 PASSWORD = secrets.token_urlsafe(12)
+DELETE_STATEMENTS = [
+    f"DELETE FROM {table.name};" for table in reversed(Base.metadata.sorted_tables)
+]
+DELETE_ALL_ROWS = text(f"DO $$ BEGIN {' '.join(DELETE_STATEMENTS)} END $$")
+TERMINATE_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
+)
 
 
 class RecordingMailer:
@@ -43,6 +51,15 @@ class Factory:
     async def list_rows(self, model, **filters):
         async with self.session_factory() as session:
             return list(await session.scalars(select(model).filter_by(**filters)))
+
+    async def delete_all_rows(self):
+        async with self.session_factory.begin() as session:
+            await session.execute(DELETE_ALL_ROWS)
+
+    async def drop_database_connections(self):
+        """Terminates the other connections to the scratch database."""
+        async with self.session_factory() as session:
+            await session.execute(TERMINATE_CONNECTIONS)
 
     async def create_user(self, password=PASSWORD, **overrides):
         identifier = f"user-{uuid4().hex[:8]}"

@@ -198,9 +198,11 @@ async def test_teacher_cannot_change_a_student_score(owner_client, teacher_clien
     assert await list_versions(owner_client) == [("first", False)]
 
 
-@pytest.mark.parametrize(("megabytes", "expected_status"), [(9, 200), (11, 413)])
-async def test_body_limit_is_10_megabytes(student_client, megabytes, expected_status):
-    response = await student_client.put(SCORE_URL, json=build_save("x" * megabytes * MEGABYTE))
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
+async def test_content_limit_is_10_megabytes(student_client, excess_bytes, expected_status):
+    content = '<note x="1.0"/>\n' * (10 * MEGABYTE // 16) + " " * excess_bytes
+
+    response = await student_client.put(SCORE_URL, json=build_save(content))
 
     assert response.status_code == expected_status
 

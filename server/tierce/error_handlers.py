@@ -5,8 +5,10 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
 
 from tierce import errors
+from tierce.files.storage import is_disk_full
 from tierce.schemas import ErrorResponse
 
 STATUS_BY_ERROR_TYPE: dict[type[errors.DomainError], HTTPStatus] = {
@@ -29,6 +31,14 @@ def register_error_handlers(app: FastAPI) -> None:
         if isinstance(error, errors.RateLimitError):
             response.headers["Retry-After"] = str(error.retry_after_seconds)
         return response
+
+    @app.exception_handler(HTTPStatus.BAD_REQUEST)
+    async def handle_unreadable_body(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI wraps any error in reading a body, including that of an upload's spool file.
+        if is_disk_full(error.__cause__):
+            return await handle_domain_error(request, errors.StorageFullError())
+        input_error = errors.InvalidInputError(errors.ErrorCode.INVALID_REQUEST, error.detail)
+        return await handle_domain_error(request, input_error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:

@@ -63,6 +63,9 @@ class TooLargeError(DomainError):
 class StorageFullError(DomainError):
     """The disk has no room for an upload."""
 
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.STORAGE_FULL, "the media or temporary directory is full")
+
 
 class RateLimitError(DomainError):
     def __init__(self, detail: str, retry_after_seconds: int) -> None:

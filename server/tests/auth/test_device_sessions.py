@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from tests.auth.requests import get_profile, post_refresh
+from tierce.errors import AuthenticationError
 
 
 @pytest.fixture
@@ -81,3 +82,10 @@ async def test_deactivated_user_gets_403_at_refresh(client, factory, student, to
     response = await post_refresh(client, tokens)
 
     assert (response.status_code, response.json()["code"]) == (403, "accountInactive")
+
+
+async def test_password_change_during_sign_in_starts_no_session(factory, student):
+    await factory.update_row(student, password_hash="changed")
+
+    with pytest.raises(AuthenticationError):
+        await factory.create_tokens(student)

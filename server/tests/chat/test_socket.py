@@ -4,21 +4,19 @@ from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text
 from websockets import InvalidStatus, connect
 
-from tests.server_process import run_server_process
+from dev.server_process import run_server_process
 from tierce.auth import tokens
 
 TIMEOUT_SECONDS = 30
 
 
 @pytest.fixture(scope="module")
-def servers(settings, tmp_path_factory):
-    directory = tmp_path_factory.mktemp("logs")
+def servers(settings):
     with (
-        run_server_process(settings, directory / "first.log") as first,
-        run_server_process(settings, directory / "second.log") as second,
+        run_server_process(settings) as first,
+        run_server_process(settings) as second,
     ):
         yield first, second
 
@@ -29,7 +27,7 @@ async def open_socket(servers, factory):
 
         async def open_for(user, server_index=0):
             token = (await factory.create_tokens(user)).access_token
-            url = f"ws://127.0.0.1:{servers[server_index].port}/ws?token={token}"
+            url = servers[server_index].build_socket_url(token)
             return await stack.enter_async_context(
                 connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS)
             )
@@ -131,17 +129,10 @@ async def test_deactivation_closes_the_socket(open_socket, student, factory):
 
 
 async def test_delivery_resumes_after_the_database_connections_drop(
-    open_socket, session_factory, student, teacher, thread
+    open_socket, factory, student, teacher, thread
 ):
     old_socket = await open_socket(teacher, 1)
-    async with session_factory() as session:
-        await session.execute(
-            text(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-                " WHERE datname = current_database() AND usename = current_user"
-                " AND pid <> pg_backend_pid()"
-            )
-        )
+    await factory.drop_database_connections()
     await wait_for_close_code(old_socket)
     sender, receiver = await open_socket(student, 1), await open_socket(teacher, 1)
 

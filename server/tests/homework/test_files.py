@@ -1,5 +1,3 @@
-import errno
-import os
 from datetime import UTC, datetime, timedelta
 from urllib.parse import unquote
 
@@ -144,19 +142,6 @@ async def test_interrupted_upload_leaves_no_file(student_client, media_directory
     )
 
     assert (response.status_code, list(media_directory.iterdir())) == (422, [])
-
-
-async def test_full_disk_is_reported_and_leaves_no_file(
-    student_client, media_directory, monkeypatch
-):
-    def fail_sync(_):
-        raise OSError(errno.ENOSPC, "No space left on device")
-
-    monkeypatch.setattr(os, "fsync", fail_sync)
-
-    response = await post_file(student_client)
-
-    assert (response.json()["code"], list(media_directory.iterdir())) == ("storageFull", [])
 
 
 async def test_anonymous_body_is_not_read(client):

@@ -1,5 +1,6 @@
 """What every console page receives: the request, its transaction, forms and rendering."""
 
+import re
 import secrets
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
@@ -28,6 +29,7 @@ from tierce.errors import (
     InvalidInputError,
     NotFoundError,
 )
+from tierce.files.storage import translate_full_disk_error
 from tierce.models import Role, User
 from tierce.schemas import Language
 from tierce.translation import translate_message
@@ -37,6 +39,7 @@ CONSOLE_SESSION_LIFETIME = timedelta(hours=12)
 FORM_METHODS = ["GET", "POST"]
 # A confirmed roster comes back as one field.
 MAX_FIELD_BYTES = 5 * 1024 * 1024
+UNSTORABLE_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 FormType = TypeVar("FormType", bound=Form)
 Row = TypeVar("Row")
@@ -110,15 +113,20 @@ async def build_page_context(
     if request.method != "POST":
         yield PageContext(request, session, settings, None)
         return
-    async with request.form(max_part_size=MAX_FIELD_BYTES) as form_data:
-        expected_token = request.session.get("csrf_token", secrets.token_urlsafe())
-        if not secrets.compare_digest(
-            str(form_data.get("csrf_token")).encode(), expected_token.encode()
-        ):
-            raise ForbiddenError(ErrorCode.FORBIDDEN, "csrf_token is missing or wrong")
-        if any("\x00" in str(value) for _, value in form_data.multi_items()):
-            raise InvalidInputError(ErrorCode.INVALID_REQUEST, "a field contains U+0000")
-        yield PageContext(request, session, settings, form_data)
+    with translate_full_disk_error():
+        async with request.form(max_part_size=MAX_FIELD_BYTES) as form_data:
+            _validate_form_data(request, form_data)
+            yield PageContext(request, session, settings, form_data)
+
+
+def _validate_form_data(request: Request, form_data: FormData) -> None:
+    if any(UNSTORABLE_PATTERN.search(str(value)) for _, value in form_data.multi_items()):
+        raise InvalidInputError(ErrorCode.INVALID_REQUEST, "a field contains U+0000 or a surrogate")
+    expected_token = request.session.get("csrf_token", secrets.token_urlsafe())
+    if not secrets.compare_digest(
+        str(form_data.get("csrf_token")).encode(), expected_token.encode()
+    ):
+        raise ForbiddenError(ErrorCode.FORBIDDEN, "csrf_token is missing or wrong")
 
 
 PublicPage = Annotated[PageContext, Depends(build_page_context, scope="function")]

@@ -3,6 +3,7 @@ from http import HTTPStatus
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from pydantic import ValidationError
 
 from tierce import errors
 from tierce.admin.context import redirect_to, render_template
@@ -10,6 +11,7 @@ from tierce.translation import mark_translatable as _
 from tierce.users.administration import LastAdminError
 
 NOT_FOUND = (HTTPStatus.NOT_FOUND, _("This page does not exist, or no longer does."))
+REFUSED = (HTTPStatus.BAD_REQUEST, _("This could not be done. Nothing was changed."))
 ERROR_PAGES: dict[type[Exception] | int, tuple[HTTPStatus, str]] = {
     HTTPStatus.NOT_FOUND: NOT_FOUND,
     RequestValidationError: NOT_FOUND,
@@ -19,7 +21,9 @@ ERROR_PAGES: dict[type[Exception] | int, tuple[HTTPStatus, str]] = {
         _("This form has expired. Go back and reload it."),
     ),
     errors.StorageFullError: (HTTPStatus.INSUFFICIENT_STORAGE, _("The server’s disk is full.")),
-    errors.DomainError: (HTTPStatus.BAD_REQUEST, _("This could not be done. Nothing was changed.")),
+    errors.DomainError: REFUSED,
+    # A schema can be stricter than the form that fills it.
+    ValidationError: REFUSED,
     LastAdminError: (HTTPStatus.CONFLICT, _("The last administrator cannot be removed.")),
 }
 

@@ -3,14 +3,20 @@
 import asyncio
 import base64
 import hashlib
+import os
 import unicodedata
+from concurrent.futures import ThreadPoolExecutor
 
 import bcrypt
+
+# Separate from the default executor, whose threads a stalled mail server can all occupy.
+BCRYPT_EXECUTOR = ThreadPoolExecutor(os.cpu_count(), thread_name_prefix="bcrypt")
 
 
 async def hash_password(password: str, cost: int) -> str:
     digest = _compute_digest(password)
-    return (await asyncio.to_thread(bcrypt.hashpw, digest, bcrypt.gensalt(cost))).decode()
+    future = BCRYPT_EXECUTOR.submit(bcrypt.hashpw, digest, bcrypt.gensalt(cost))
+    return (await asyncio.wrap_future(future)).decode()
 
 
 async def verify_password(password: str, password_hash: str | None, cost: int) -> bool:
@@ -19,7 +25,8 @@ async def verify_password(password: str, password_hash: str | None, cost: int) -
         await hash_password(password, cost)
         return False
     digest = _compute_digest(password)
-    return await asyncio.to_thread(bcrypt.checkpw, digest, password_hash.encode())
+    future = BCRYPT_EXECUTOR.submit(bcrypt.checkpw, digest, password_hash.encode())
+    return await asyncio.wrap_future(future)
 
 
 def _compute_digest(password: str) -> bytes:

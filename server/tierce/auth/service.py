@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tierce.auth.credentials import require_active_user
 from tierce.auth.schemas import TokenResponse
 from tierce.auth.tokens import (
-    decode_access_token,
     decode_refresh_token,
     encode_access_token,
     encode_refresh_token,
@@ -22,14 +21,25 @@ from tierce.users.service import build_profile
 DEVICE_SESSION_LIFETIME = timedelta(days=30)
 
 
+async def create_device_session(session: AsyncSession, user: User, lifetime: timedelta) -> UUID:
+    """Refused if the password has changed since `user` was read, such as while bcrypt ran."""
+    # The lock makes a concurrent password change wait, and then revoke the new row too.
+    password_hash = await session.scalar(
+        select(User.password_hash).where(User.id == user.id).with_for_update(read=True)
+    )
+    if password_hash != user.password_hash:
+        raise AuthenticationError(ErrorCode.INVALID_CREDENTIALS, "the password has changed")
+    device_session = DeviceSession(user_id=user.id, expires_at=datetime.now(UTC) + lifetime)
+    session.add(device_session)
+    await session.flush()
+    return device_session.id
+
+
 async def start_device_session(
     session: AsyncSession, settings: Settings, user: User
 ) -> TokenResponse:
-    expires_at = datetime.now(UTC) + DEVICE_SESSION_LIFETIME
-    device_session = DeviceSession(user_id=user.id, expires_at=expires_at)
-    session.add(device_session)
-    await session.flush()
-    return await _build_token_response(session, settings, user, device_session.id)
+    device_session_id = await create_device_session(session, user, DEVICE_SESSION_LIFETIME)
+    return await _build_token_response(session, settings, user, device_session_id)
 
 
 async def refresh_device_session(
@@ -45,11 +55,6 @@ async def refresh_device_session(
         .values(expires_at=datetime.now(UTC) + DEVICE_SESSION_LIFETIME)
     )
     return await _build_token_response(session, settings, user, device_session_id)
-
-
-async def resolve_access_token(session: AsyncSession, settings: Settings, token: str) -> User:
-    claims = decode_access_token(token, settings.secret_key)
-    return await get_active_session_user(session, claims.device_session_id)
 
 
 async def get_active_session_user(session: AsyncSession, device_session_id: UUID) -> User:

@@ -7,7 +7,7 @@ from datetime import UTC, datetime
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from fastapi.websockets import WebSocketState
 
-from tierce.auth.service import resolve_access_token
+from tierce.auth.service import get_active_session_user
 from tierce.auth.tokens import decode_access_token
 from tierce.chat.frames import answer_frame, build_error_frame
 from tierce.chat.hub import ChatHub
@@ -26,7 +26,7 @@ async def serve_chat_socket(
     try:
         claims = decode_access_token(token, settings.secret_key)
         async with session_factory.begin() as session:
-            await resolve_access_token(session, settings, token)
+            await get_active_session_user(session, claims.device_session_id)
     except AuthenticationError as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, error.code) from error
     subscriber = Subscriber(claims.device_session_id)
@@ -36,7 +36,7 @@ async def serve_chat_socket(
             frame_json = event.get("text") or event.get("bytes") or ""
             try:
                 async with session_factory.begin() as session:
-                    user = await resolve_access_token(session, settings, token)
+                    user = await get_active_session_user(session, claims.device_session_id)
                     answer_json = (await answer_frame(session, user, frame_json)).model_dump_json()
             except AuthenticationError:
                 return

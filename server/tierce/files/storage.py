@@ -5,8 +5,8 @@ import errno
 import os
 import shutil
 import unicodedata
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
@@ -55,18 +55,28 @@ async def store_upload(
         raise
 
 
+def is_disk_full(error: BaseException | None) -> bool:
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)
+
+
+@contextmanager
+def translate_full_disk_error() -> Iterator[None]:
+    try:
+        yield
+    except OSError as error:
+        if is_disk_full(error):
+            raise StorageFullError from error
+        raise
+
+
 def _write_content(source: BinaryIO, path: Path) -> None:
     source.seek(0)
-    try:
+    with translate_full_disk_error():
         path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
         with path.open("xb") as target:
             shutil.copyfileobj(source, target)
             target.flush()
             os.fsync(target.fileno())
-    except OSError as error:
-        if error.errno in (errno.ENOSPC, errno.EDQUOT):
-            raise StorageFullError(ErrorCode.STORAGE_FULL, "media_directory is full") from error
-        raise
 
 
 def _sanitize_name(name: str) -> str:

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import FailFast, Field
 
 from tierce.schemas import ApiModel, NonNegativeInt32, ShortText, StorableText
 
@@ -44,8 +44,8 @@ class FindingViolation(ApiModel):
 
     rule: ShortText
     position: NonNegativeInt32
-    voices: list[Voice]
-    notes: list[FindingNote]
+    voices: Annotated[list[Voice], FailFast()]
+    notes: Annotated[list[FindingNote], FailFast()]
     reason: ShortText | None = None
     expected_tone: FindingPitchClass | None = None
 
@@ -54,7 +54,7 @@ class FindingAnnotation(ApiModel):
     kind: Literal["finding"]
     violation: FindingViolation
     time: AnchorTime
-    positions: list[AnchorPosition]
+    positions: Annotated[list[AnchorPosition], FailFast()]
 
 
 class CircleAnnotation(ApiModel):

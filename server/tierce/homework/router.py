@@ -20,7 +20,7 @@ from tierce.homework.schemas import (
     SubmissionSummaryResponse,
 )
 from tierce.models import Role
-from tierce.scores.router import MAX_SCORE_BODY_BYTES
+from tierce.scores.schemas import MAX_SCORE_BODY_BYTES
 
 router = APIRouter(tags=["homework"])
 upload_router = APIRouter(route_class=create_large_body_route(MAX_SCORE_BODY_BYTES))

@@ -8,12 +8,12 @@ from tierce.files.schemas import StoredFileResponse
 from tierce.homework.annotations import Annotation
 from tierce.models.homework import SubmissionStatus
 from tierce.schemas import ApiModel, NonNegativeInt32, ShortText, StorableText, Timestamp
+from tierce.scores.schemas import MusicXml
 from tierce.users.schemas import ClassResponse, PersonResponse
 
 MAX_MARK = 20
 
 LongText = Annotated[StorableText, Field(max_length=5000)]
-MusicXml = Annotated[StorableText, Field(min_length=1, description="MusicXML")]
 
 
 class HomeworkScore(ApiModel):
@@ -62,7 +62,8 @@ class CorrectionSave(ApiModel):
     version: Annotated[NonNegativeInt32, Field(description="The version that was corrected")]
     mark: Annotated[float, Field(ge=0, le=MAX_MARK)]
     comment: LongText
-    annotations: list[Annotation] = Field(default_factory=list, max_length=5000)
+    # Without `fail_fast`, one body can produce gigabytes of validation errors.
+    annotations: list[Annotation] = Field(default_factory=list, max_length=5000, fail_fast=True)
     annotated_ref: UUID | None = None
 
 

@@ -10,14 +10,13 @@ from tierce.dependencies import DatabaseSession
 from tierce.schemas import NonNegativeInt32
 from tierce.scores import service
 from tierce.scores.schemas import (
+    MAX_SCORE_BODY_BYTES,
     ScoreResponse,
     ScoreSave,
     ScoreSaveResponse,
     ScoreSummaryResponse,
     ScoreVersionResponse,
 )
-
-MAX_SCORE_BODY_BYTES = 10 * 1024 * 1024
 
 router = APIRouter(tags=["scores"])
 upload_router = APIRouter(route_class=create_large_body_route(MAX_SCORE_BODY_BYTES))

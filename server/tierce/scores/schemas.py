@@ -2,16 +2,33 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
+from tierce.errors import ErrorCode, TooLargeError
 from tierce.schemas import ApiModel, NonNegativeInt32, ShortText, StorableText, Timestamp
 
 MAX_STAFF_COUNT = 32
+MAX_SCORE_BYTES = 10 * 1024 * 1024
+# JSON escapes the quotation marks and line breaks of MusicXML.
+MAX_SCORE_BODY_BYTES = 13 * 1024 * 1024
+
+
+def check_score_size(content: str) -> str:
+    size_bytes = len(content.encode())
+    if size_bytes > MAX_SCORE_BYTES:
+        detail = f"size_bytes={size_bytes} exceeds MAX_SCORE_BYTES={MAX_SCORE_BYTES}"
+        raise TooLargeError(ErrorCode.TOO_LARGE, detail)
+    return content
+
+
+MusicXml = Annotated[
+    StorableText, Field(min_length=1, description="MusicXML"), AfterValidator(check_score_size)
+]
 
 
 class ScoreSave(ApiModel):
     title: ShortText
-    content: Annotated[StorableText, Field(min_length=1, description="MusicXML")]
+    content: MusicXml
     staves: Annotated[int, Field(ge=1, le=MAX_STAFF_COUNT)]
     updated_at: Timestamp
     base_revision: Annotated[

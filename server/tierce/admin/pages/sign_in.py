@@ -1,4 +1,3 @@
-from datetime import UTC, datetime
 from uuid import UUID
 
 from fastapi import APIRouter, Response
@@ -16,6 +15,7 @@ from tierce.admin.fields import create_text_field
 from tierce.auth.credentials import authenticate_user
 from tierce.auth.password_reset import reset_password
 from tierce.auth.schemas import MIN_PASSWORD_LENGTH, LoginRequest, ResetPasswordRequest
+from tierce.auth.service import create_device_session
 from tierce.dependencies import AppSessionFactory, ClientAddress
 from tierce.errors import DomainError, ErrorCode, ForbiddenError
 from tierce.models import DeviceSession, Role, User
@@ -102,12 +102,8 @@ async def set_language(page: PublicPage, language: Language) -> Response:
 async def _start_session(page: PageContext, user: User) -> Response:
     if user.role != Role.ADMIN:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"role={user.role}, expected admin")
-    device_session = DeviceSession(
-        user_id=user.id, expires_at=datetime.now(UTC) + CONSOLE_SESSION_LIFETIME
-    )
-    page.session.add(device_session)
-    await page.session.flush()
+    device_session_id = await create_device_session(page.session, user, CONSOLE_SESSION_LIFETIME)
     # The next page creates a new token, so that one obtained before sign-in is useless.
     del page.request.session["csrf_token"]
-    page.request.session["device_session_id"] = str(device_session.id)
+    page.request.session["device_session_id"] = str(device_session_id)
     return page.redirect_to("/people")
