@@ -3,7 +3,8 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, AdaptedConnection, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -17,18 +18,30 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 
 def create_database_engine(database_url: str | URL) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=POOL_SIZE,
         max_overflow=0,
-        pool_pre_ping=True,
         # Statement parameters contain password hashes and user text; keep them out of logs.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", _replace_closed_connection)
+    return engine
+
+
+def _replace_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    # asyncpg notices a closed socket by itself; `pool_pre_ping` would add four round trips.
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError("PostgreSQL closed the connection")
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def create_read_session_factory(engine: AsyncEngine) -> SessionFactory:
+    """Its sessions omit BEGIN and COMMIT, which change no result of a READ COMMITTED read."""
+    return create_session_factory(engine.execution_options(isolation_level="AUTOCOMMIT"))
 
 
 @asynccontextmanager

@@ -1,9 +1,10 @@
-"""FastAPI dependencies for the objects that `create_app` stores on the application."""
+"""The FastAPI dependencies and parameters that several routers use."""
 
 from collections.abc import AsyncIterator
 from typing import Annotated, cast
+from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Query, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -31,10 +32,15 @@ async def get_client_address(connection: HTTPConnection) -> str:
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppMailer = Annotated[Mailer, Depends(get_mailer)]
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+StudentIdQuery = Annotated[UUID | None, Query(alias="studentId")]
 ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
-async def begin_transaction(session_factory: AppSessionFactory) -> AsyncIterator[AsyncSession]:
+async def begin_transaction(request: Request) -> AsyncIterator[AsyncSession]:
+    state = request.app.state
+    session_factory = (
+        state.read_session_factory if request.method == "GET" else state.session_factory
+    )
     async with session_factory.begin() as session:
         yield session
 

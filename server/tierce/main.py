@@ -10,7 +10,11 @@ from tierce.admin.app import mount_console
 from tierce.api import api_router
 from tierce.chat.hub import ChatHub
 from tierce.config import NO_TELEMETRY, Settings, SmtpSettings
-from tierce.database import create_database_engine, create_session_factory
+from tierce.database import (
+    create_database_engine,
+    create_read_session_factory,
+    create_session_factory,
+)
 from tierce.error_handlers import register_error_handlers
 from tierce.log_redaction import install_log_redaction
 from tierce.mail import Mailer, SmtpMailer
@@ -44,6 +48,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.state.chat_hub = chat_hub
     app.state.mailer = mailer
     app.state.session_factory = session_factory
+    app.state.read_session_factory = create_read_session_factory(engine)
     app.state.scheduler = scheduler
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.include_router(api_router)

@@ -1,10 +1,11 @@
 """The base model and field types that every feature's schemas share."""
 
 from datetime import UTC, datetime
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal, Self
 
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Result
 
 from tierce.errors import ErrorCode
 
@@ -30,6 +31,12 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
     )
+
+    @classmethod
+    def validate_rows(cls, result: Result[*tuple[Any, ...]]) -> list[Self]:
+        """Build one model per row of `result`, whose columns are named like the fields."""
+        names = list(result.keys())
+        return [cls.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 
 
 class ErrorResponse(ApiModel):

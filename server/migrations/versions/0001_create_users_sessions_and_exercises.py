@@ -107,7 +107,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
     )
     op.create_index(
-        op.f("ix_attempts_user_id_created_at"), "attempts", ["user_id", "created_at"], unique=False
+        op.f("ix_attempts_user_id_created_at"),
+        "attempts",
+        ["user_id", "created_at"],
+        unique=False,
+        postgresql_include=["exercise_id", "score"],
     )
     op.create_table(
         "class_teachers",

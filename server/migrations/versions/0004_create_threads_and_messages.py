@@ -48,7 +48,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_messages_author_id_client_id")),
-        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+        sa.UniqueConstraint(
+            "thread_id",
+            "sequence",
+            name=op.f("uq_messages_thread_id_sequence"),
+            postgresql_include=["author_id"],
+        ),
     )
     op.create_table(
         "thread_reads",

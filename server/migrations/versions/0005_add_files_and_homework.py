@@ -162,4 +162,10 @@ def upgrade() -> None:
         op.f("ix_submissions_annotated_file_id"), "submissions", ["annotated_file_id"], unique=False
     )
     op.create_index(op.f("ix_submissions_file_id"), "submissions", ["file_id"], unique=False)
-    op.create_index(op.f("ix_submissions_student_id"), "submissions", ["student_id"], unique=False)
+    op.create_index(
+        op.f("ix_submissions_student_id_corrected_at"),
+        "submissions",
+        ["student_id", "corrected_at"],
+        unique=False,
+        postgresql_include=["homework_id"],
+    )

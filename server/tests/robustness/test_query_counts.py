@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 from sqlalchemy.orm import Session
 
 from dev.benchmark.routes import build_read_requests
@@ -8,12 +8,12 @@ from tests.robustness.sizes import build_school_size
 
 
 @pytest.fixture
-def executed_statements(session_factory):
+def executed_statements():
     statements = []
 
     def record_statement(execution):
         # The chat listener, whose session is bound to a connection, queries at any time.
-        if execution.session.bind is session_factory.kw["bind"].sync_engine:
+        if isinstance(execution.session.bind, Engine):
             statements.append(execution.statement)
 
     event.listen(Session, "do_orm_execute", record_statement)

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.auth.credentials import require_active_user
@@ -16,9 +16,17 @@ from tierce.auth.tokens import (
 from tierce.config import Settings
 from tierce.errors import AuthenticationError, ErrorCode
 from tierce.models import DeviceSession, User
+from tierce.sql_expressions import CURRENT_TIME
 from tierce.users.service import build_profile
 
 DEVICE_SESSION_LIFETIME = timedelta(days=30)
+SELECT_SESSION_USER = (
+    select(User)
+    .join(DeviceSession)
+    .where(
+        DeviceSession.id == bindparam("device_session_id"), DeviceSession.expires_at > CURRENT_TIME
+    )
+)
 
 
 async def create_device_session(session: AsyncSession, user: User, lifetime: timedelta) -> UUID:
@@ -77,11 +85,7 @@ async def revoke_all_device_sessions(session: AsyncSession, user_id: UUID) -> No
 
 
 async def get_session_user(session: AsyncSession, device_session_id: UUID) -> User:
-    user = await session.scalar(
-        select(User)
-        .join(DeviceSession)
-        .where(DeviceSession.id == device_session_id, DeviceSession.expires_at > datetime.now(UTC))
-    )
+    user = await session.scalar(SELECT_SESSION_USER, {"device_session_id": device_session_id})
     if user is None:
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, "device session is revoked or expired")
     return user

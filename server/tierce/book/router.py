@@ -11,20 +11,16 @@ from tierce.book import service
 from tierce.book.schemas import ChapterReadUpdate, ChapterResponse, VideoLinkResponse
 from tierce.dependencies import AppSettings, DatabaseSession
 from tierce.files.router import download_file
-from tierce.http_cache import apply_etag
+from tierce.http_cache import CachedList
 
+cached_book = CachedList(ChapterResponse, service.get_book_version, service.list_chapters)
 router = APIRouter(tags=["book"])
 
 
 @router.get("/chapters", response_model=list[ChapterResponse])
-async def list_chapters(
-    request: Request, response: Response, session: DatabaseSession, _: CurrentUser
-) -> Response | list[ChapterResponse]:
+async def list_chapters(request: Request, session: DatabaseSession, _: CurrentUser) -> Response:
     """The whole published book, in reading order."""
-    if not_modified := apply_etag(request, response, await service.get_book_version(session)):
-        return not_modified
-    chapters = await service.list_chapters(session)
-    return [ChapterResponse.model_validate(chapter) for chapter in chapters]
+    return await cached_book.build_response(request, session)
 
 
 @router.get("/chapters/reads")

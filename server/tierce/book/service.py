@@ -1,5 +1,6 @@
 from collections.abc import Sequence
-from datetime import UTC, datetime
+from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import Select, delete, select
@@ -8,11 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.errors import NotFoundError
 from tierce.models import Chapter, ChapterExample, ChapterRead, User
+from tierce.sql_expressions import CURRENT_TIME
 
 
 def select_published_chapters() -> Select[Chapter]:
     """The chapters that every signed-in user sees."""
-    return select(Chapter).where(Chapter.published_at <= datetime.now(UTC))
+    return select(Chapter).where(Chapter.published_at <= CURRENT_TIME)
 
 
 async def list_chapters(session: AsyncSession) -> Sequence[Chapter]:
@@ -22,13 +24,17 @@ async def list_chapters(session: AsyncSession) -> Sequence[Chapter]:
 
 async def get_book_version(session: AsyncSession) -> str:
     """Return a text that changes whenever the published book does, without loading the book."""
-    rows = await session.execute(
+    return str((await session.execute(_select_book_timestamps())).all())
+
+
+@cache
+def _select_book_timestamps() -> Select[UUID, datetime, datetime]:
+    return (
         select_published_chapters()
         .outerjoin(ChapterExample)
         .with_only_columns(Chapter.id, Chapter.updated_at, ChapterExample.updated_at)
         .order_by(Chapter.id, ChapterExample.number)
     )
-    return str(rows.all())
 
 
 async def get_video_id(session: AsyncSession, chapter_id: UUID) -> UUID:

@@ -6,21 +6,34 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, literal, select
+from sqlalchemy import Uuid, any_, bindparam, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
-from tierce.chat.message_views import build_message_response, select_messages_with_authors
+from tierce.chat.message_views import select_message_responses
 from tierce.chat.messages import NOTIFICATION_CHANNEL
 from tierce.chat.schemas import MessageFrame
 from tierce.chat.subscriber import Subscriber
 from tierce.models import DeviceSession, Message, Thread, User
-from tierce.users.visibility import select_class_member_ids
+from tierce.users.visibility import is_active_class_member
 
 RECONNECT_DELAY_SECONDS = 1
 SESSION_CHECK_INTERVAL_SECONDS = 5
 # A dead connection can stay silent; a query that takes this long counts as a lost connection.
 QUERY_TIMEOUT_SECONDS = 20
+# Read with each message, so that leaving a class or a revocation applies at once.
+SELECT_RECIPIENT_IDS = (
+    select(DeviceSession.id)
+    .join(User)
+    .where(is_active_class_member(Thread.class_id))
+    .correlate(Thread)
+)
+SELECT_BROADCAST = (
+    select_message_responses()
+    .add_columns(func.array(SELECT_RECIPIENT_IDS.scalar_subquery()).label("device_session_ids"))
+    .join(Thread, Thread.id == Message.thread_id)
+    .where(Message.id == bindparam("message_id"))
+)
 
 logger = logging.getLogger(__name__)
 
@@ -83,26 +96,11 @@ class ChatHub:
                 next_check_time = loop.time() + SESSION_CHECK_INTERVAL_SECONDS
                 operation = self.close_revoked_subscribers(session)
             await asyncio.wait_for(operation, QUERY_TIMEOUT_SECONDS)
-            session.expunge_all()
 
     async def _broadcast_message(self, session: AsyncSession, message_id: UUID) -> None:
-        rows = await session.execute(
-            select_messages_with_authors()
-            .add_columns(Thread.class_id)
-            .join(Thread, Thread.id == Message.thread_id)
-            .where(Message.id == message_id)
-        )
-        for message, author, class_id in rows:
-            frame = MessageFrame.model_validate(build_message_response(message, author))
-            frame_json = frame.model_dump_json()
-            # Read for each message, so that leaving a class or a revocation applies at once.
-            session_ids = set(
-                await session.scalars(
-                    select(DeviceSession.id).where(
-                        DeviceSession.user_id.in_(select_class_member_ids(class_id))
-                    )
-                )
-            )
+        for row in await session.execute(SELECT_BROADCAST, {"message_id": message_id}):
+            frame_json = MessageFrame.model_validate(row._asdict()).model_dump_json()
+            session_ids = set(row.device_session_ids)
             for subscriber in self.subscribers:
                 if subscriber.device_session_id in session_ids:
                     subscriber.enqueue_frame(frame_json)

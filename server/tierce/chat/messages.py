@@ -1,13 +1,13 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tierce.chat.message_views import build_message_response, select_messages_with_authors
+from tierce.chat.message_views import select_message_responses
 from tierce.chat.schemas import MessageResponse, SendFrame
-from tierce.chat.threads import get_thread, select_visible_threads
-from tierce.errors import ErrorCode, ForbiddenError
+from tierce.chat.threads import find_thread, select_visible_threads
+from tierce.errors import ErrorCode, ForbiddenError, NotFoundError
 from tierce.models import Message, MessageReport, MessageState, Thread, User
 from tierce.rate_limits import RateLimit, consume_rate_limit
 
@@ -15,20 +15,23 @@ NOTIFICATION_CHANNEL = "chat_messages"
 PAGE_SIZE = 50
 HIDING_REPORT_COUNT = 3
 MESSAGE_LIMIT = RateLimit("messages", 60, timedelta(minutes=1))
+SELECT_MESSAGE_PAGE = (
+    select_message_responses()
+    .where(Message.thread_id == bindparam("thread_id"), Message.sequence < bindparam("before"))
+    .order_by(Message.sequence.desc())
+    .limit(PAGE_SIZE)
+)
 
 
 async def list_messages(
     session: AsyncSession, viewer: User, thread_id: UUID, before: int | None
 ) -> list[MessageResponse]:
-    thread = await get_thread(session, viewer, thread_id)
-    end_sequence = thread.message_count + 1 if before is None else before
-    rows = await session.execute(
-        select_messages_with_authors()
-        .where(Message.thread_id == thread_id, Message.sequence < end_sequence)
-        .order_by(Message.sequence.desc())
-        .limit(PAGE_SIZE)
-    )
-    return [build_message_response(message, author) for message, author in rows]
+    thread = await find_thread(session, viewer, thread_id)
+    if thread is None:
+        raise NotFoundError(f"thread_id={thread_id} does not exist")
+    before = thread.message_count + 1 if before is None else before
+    rows = await session.execute(SELECT_MESSAGE_PAGE, {"thread_id": thread_id, "before": before})
+    return MessageResponse.validate_rows(rows)
 
 
 async def store_message(session: AsyncSession, author: User, frame: SendFrame) -> UUID:
@@ -68,15 +71,13 @@ async def report_message(
     session: AsyncSession, reporter: User, message_id: UUID
 ) -> MessageResponse:
     visible_thread_ids = select_visible_threads(reporter).with_only_columns(Thread.id)
-    result = await session.execute(
-        select_messages_with_authors()
+    message = await session.scalar(
+        select(Message)
         .where(Message.id == message_id, Message.thread_id.in_(visible_thread_ids))
         .with_for_update(of=Message)
     )
-    row = result.one_or_none()
-    if row is None:
+    if message is None:
         raise ForbiddenError(ErrorCode.NOT_A_MEMBER, f"message_id={message_id} is not visible")
-    message, author = row
 
     if await session.get(MessageReport, (message_id, reporter.id)) is None:
         session.add(MessageReport(message_id=message_id, reporter_id=reporter.id))
@@ -84,7 +85,8 @@ async def report_message(
         if message.report_count >= HIDING_REPORT_COUNT and message.state == MessageState.SENT:
             message.state = MessageState.HIDDEN
             await publish_message(session, message_id)
-    return build_message_response(message, author)
+    result = await session.execute(select_message_responses().where(Message.id == message_id))
+    return MessageResponse.model_validate(result.one())
 
 
 async def publish_message(session: AsyncSession, message_id: UUID) -> None:

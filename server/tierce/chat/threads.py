@@ -1,61 +1,66 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import Select, and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
-from tierce.chat.message_views import build_message_response
-from tierce.chat.schemas import ThreadCreate, ThreadResponse
-from tierce.errors import ConflictError, ErrorCode, NotFoundError
+from tierce.chat.message_views import select_message_responses
+from tierce.chat.schemas import MessageResponse, ThreadCreate, ThreadResponse
+from tierce.errors import ConflictError, ErrorCode
 from tierce.models import Message, Thread, ThreadRead, User
+from tierce.users.viewer_query import Viewer, ViewerQuery
 from tierce.users.visibility import check_class_membership, select_visible_class_ids
 
 # The app shows "99+", so counting further back would only cost time.
 MAX_UNREAD_COUNT = 100
 
 
-def select_visible_threads(viewer: User) -> Select[Thread]:
+def select_visible_threads(viewer: Viewer) -> Select[Thread]:
     return select(Thread).where(Thread.class_id.in_(select_visible_class_ids(viewer)))
 
 
-async def get_thread(session: AsyncSession, viewer: User, thread_id: UUID) -> Thread:
-    thread = await session.scalar(select_visible_threads(viewer).where(Thread.id == thread_id))
-    if thread is None:
-        raise NotFoundError(f"thread_id={thread_id} does not exist")
-    return thread
+@ViewerQuery
+def _select_thread(viewer: Viewer) -> Select[Thread]:
+    return select_visible_threads(viewer).where(Thread.id == bindparam("thread_id"))
+
+
+async def find_thread(session: AsyncSession, viewer: User, thread_id: UUID) -> Thread | None:
+    return (await _select_thread.execute(session, viewer, thread_id=thread_id)).scalar()
+
+
+@ViewerQuery
+def _select_thread_summaries(viewer: Viewer) -> Select[*tuple[Any, ...]]:
+    """Each thread with `unread_count` and the columns of its last message."""
+    read_sequence = func.greatest(ThreadRead.sequence, Thread.message_count - MAX_UNREAD_COUNT)
+    unread_count = select(func.count()).where(
+        Message.thread_id == Thread.id,
+        Message.sequence > read_sequence,
+        Message.author_id != viewer.id,
+    )
+    message = select_message_responses().subquery()
+    is_last = and_(message.c.thread_id == Thread.id, message.c.sequence == Thread.message_count)
+    is_own_marker = and_(ThreadRead.thread_id == Thread.id, ThreadRead.user_id == viewer.id)
+    return (
+        select_visible_threads(viewer)
+        .add_columns(unread_count.label("unread_count"), *message.c)
+        .outerjoin(message, is_last)
+        .outerjoin(ThreadRead, is_own_marker)
+        .order_by(Thread.last_message_at.desc())
+    )
 
 
 async def list_threads(session: AsyncSession, viewer: User) -> list[ThreadResponse]:
-    unread = aliased(Message)
-    read_sequence = func.greatest(ThreadRead.sequence, Thread.message_count - MAX_UNREAD_COUNT)
-    unread_count = select(func.count()).where(
-        unread.thread_id == Thread.id,
-        unread.sequence > read_sequence,
-        unread.author_id != viewer.id,
-    )
-    rows = await session.execute(
-        select_visible_threads(viewer)
-        .add_columns(Message, User, unread_count.scalar_subquery())
-        .outerjoin(
-            Message, and_(Message.thread_id == Thread.id, Message.sequence == Thread.message_count)
-        )
-        .outerjoin(User, User.id == Message.author_id)
-        .outerjoin(
-            ThreadRead, and_(ThreadRead.thread_id == Thread.id, ThreadRead.user_id == viewer.id)
-        )
-        .order_by(Thread.last_message_at.desc())
-    )
     return [
         ThreadResponse(
-            id=thread.id,
-            class_id=thread.class_id,
-            title=thread.title,
-            last_message_at=thread.last_message_at,
-            last_message=message and build_message_response(message, author),
-            unread_count=count,
+            id=row.Thread.id,
+            class_id=row.Thread.class_id,
+            title=row.Thread.title,
+            last_message_at=row.Thread.last_message_at,
+            last_message=MessageResponse.model_validate(row._asdict()) if row.id else None,
+            unread_count=row.unread_count,
         )
-        for thread, message, author, count in rows
+        for row in await _select_thread_summaries.execute(session, viewer)
     ]
 
 
@@ -72,7 +77,7 @@ async def mark_thread_read(
     session: AsyncSession, user: User, thread_id: UUID, sequence: int
 ) -> None:
     """Never moves the marker back. A marker for a thread that the user has left is ignored."""
-    thread = await session.scalar(select_visible_threads(user).where(Thread.id == thread_id))
+    thread = await find_thread(session, user, thread_id)
     if thread is None:
         return
     sequence = min(sequence, thread.message_count)

@@ -1,11 +1,10 @@
 from http import HTTPStatus
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 
 from tierce.auth.dependencies import CurrentStudent, CurrentUser
-from tierce.dependencies import DatabaseSession
+from tierce.dependencies import DatabaseSession, StudentIdQuery
 from tierce.exercises import service
 from tierce.exercises.schemas import (
     AttemptCreate,
@@ -13,23 +12,18 @@ from tierce.exercises.schemas import (
     AttemptSummaryResponse,
     ExerciseResponse,
 )
-from tierce.http_cache import apply_etag
+from tierce.http_cache import CachedList
 from tierce.schemas import NonNegativeInt32
 
-StudentIdQuery = Annotated[UUID | None, Query(alias="studentId")]
-
+cached_exercises = CachedList(
+    ExerciseResponse, service.get_exercises_version, service.list_exercises
+)
 router = APIRouter(tags=["exercises"])
 
 
 @router.get("/exercises", response_model=list[ExerciseResponse])
-async def list_exercises(
-    request: Request, response: Response, session: DatabaseSession, _: CurrentUser
-) -> Response | list[ExerciseResponse]:
-    version = await service.get_exercises_version(session)
-    if not_modified := apply_etag(request, response, version):
-        return not_modified
-    exercises = await service.list_exercises(session)
-    return [ExerciseResponse.model_validate(exercise) for exercise in exercises]
+async def list_exercises(request: Request, session: DatabaseSession, _: CurrentUser) -> Response:
+    return await cached_exercises.build_response(request, session)
 
 
 @router.post("/attempts", status_code=HTTPStatus.CREATED)

@@ -2,15 +2,22 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import Select, and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.errors import ConflictError, ErrorCode, NotFoundError
 from tierce.exercises.schemas import AttemptCreate, AttemptSummaryResponse
 from tierce.models import Attempt, Exercise, User
-from tierce.school.school_year import SchoolYear
+from tierce.users.viewer_query import Viewer, ViewerQuery
 from tierce.users.visibility import select_visible_user_ids
+
+# The parameters are those of `SchoolYear.bounds`.
+IS_IN_SCHOOL_YEAR = and_(
+    Attempt.created_at >= bindparam("year_starts_at"),
+    Attempt.created_at < bindparam("year_ends_at"),
+)
+SELECT_EXERCISES_VERSION = select(func.count(), func.max(Exercise.updated_at))
 
 
 async def list_exercises(session: AsyncSession) -> Sequence[Exercise]:
@@ -19,17 +26,11 @@ async def list_exercises(session: AsyncSession) -> Sequence[Exercise]:
 
 async def get_exercises_version(session: AsyncSession) -> str:
     """Return a value that changes whenever the exercise list does."""
-    result = await session.execute(select(func.count(), func.max(Exercise.updated_at)))
-    exercise_count, last_updated_at = result.one()
-    return f"{exercise_count} {last_updated_at}"
+    return str((await session.execute(SELECT_EXERCISES_VERSION)).one())
 
 
-def select_visible_attempts(viewer: User) -> Select[Attempt]:
+def select_visible_attempts(viewer: Viewer) -> Select[Attempt]:
     return select(Attempt).where(Attempt.user_id.in_(select_visible_user_ids(viewer)))
-
-
-def is_in_school_year(year: SchoolYear) -> ColumnElement[bool]:
-    return and_(Attempt.created_at >= year.starts_at, Attempt.created_at < year.ends_at)
 
 
 async def record_attempt(session: AsyncSession, student: User, fields: AttemptCreate) -> Attempt:
@@ -52,25 +53,36 @@ async def record_attempt(session: AsyncSession, student: User, fields: AttemptCr
 async def list_attempts(
     session: AsyncSession, viewer: User, student_id: UUID, limit: int, offset: int
 ) -> Sequence[Attempt]:
-    attempts = await session.scalars(
-        select_visible_attempts(viewer)
-        .where(Attempt.user_id == student_id)
-        .order_by(Attempt.created_at.desc(), Attempt.id)
-        .limit(limit)
-        .offset(offset)
+    result = await _select_attempt_page.execute(
+        session, viewer, student_id=student_id, limit=limit, offset=offset
     )
-    return attempts.all()
+    return result.scalars().all()
 
 
 async def summarize_attempts(session: AsyncSession, user: User) -> list[AttemptSummaryResponse]:
-    rows = await session.execute(
+    return AttemptSummaryResponse.validate_rows(await _select_summaries.execute(session, user))
+
+
+@ViewerQuery
+def _select_attempt_page(viewer: Viewer) -> Select[Attempt]:
+    return (
+        select_visible_attempts(viewer)
+        .where(Attempt.user_id == bindparam("student_id"))
+        .order_by(Attempt.created_at.desc(), Attempt.id)
+        .limit(bindparam("limit"))
+        .offset(bindparam("offset"))
+    )
+
+
+@ViewerQuery
+def _select_summaries(viewer: Viewer) -> Select[str, int, int]:
+    return (
         select(
             Attempt.exercise_id,
             func.count().label("attempt_count"),
             func.max(Attempt.score).label("best_score"),
         )
-        .where(Attempt.user_id == user.id)
+        .where(Attempt.user_id == viewer.id)
         .group_by(Attempt.exercise_id)
         .order_by(Attempt.exercise_id)
     )
-    return [AttemptSummaryResponse.model_validate(row) for row in rows]

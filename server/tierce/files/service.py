@@ -1,15 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.book.service import select_published_chapters
 from tierce.errors import NotFoundError
 from tierce.homework.visibility import select_visible_homework, select_visible_submissions
 from tierce.models import Chapter, Homework, StoredFile, Submission, User
+from tierce.users.viewer_query import Viewer, ViewerQuery
 
 
-def select_visible_files(viewer: User) -> Select[StoredFile]:
+def select_visible_files(viewer: Viewer) -> Select[StoredFile]:
     """The viewer's uploads, and the files attached to something that the viewer sees."""
     submissions = select_visible_submissions(viewer)
     conditions = [
@@ -22,8 +23,13 @@ def select_visible_files(viewer: User) -> Select[StoredFile]:
     return select(StoredFile).where(or_(*conditions))
 
 
+@ViewerQuery
+def _select_file(viewer: Viewer) -> Select[StoredFile]:
+    return select_visible_files(viewer).where(StoredFile.id == bindparam("file_id"))
+
+
 async def get_file(session: AsyncSession, viewer: User, file_id: UUID) -> StoredFile:
-    file = await session.scalar(select_visible_files(viewer).where(StoredFile.id == file_id))
+    file = (await _select_file.execute(session, viewer, file_id=file_id)).scalar()
     if file is None:
         raise NotFoundError(f"file_id={file_id} does not exist")
     return file

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import Result, Select, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -16,12 +16,14 @@ from tierce.homework.visibility import (
     RECIPIENTS,
     is_managed_by,
     is_visible_recipient,
+    select_recipient_states,
     select_visible_homework,
     select_visible_submissions,
 )
 from tierce.models import Homework, HomeworkDraft, Submission, User
+from tierce.sql_expressions import is_in_subquery
 from tierce.users.schemas import PersonResponse
-from tierce.users.visibility import select_visible_user_ids
+from tierce.users.viewer_query import Viewer, ViewerQuery
 
 MAX_HOMEWORK_COUNT = 200
 MAX_SUBMISSION_COUNT = 500
@@ -44,16 +46,8 @@ HOMEWORK_OPTIONS = (
 async def list_student_homework(session: AsyncSession, student: User) -> list[HomeworkResponse]:
     submissions = await list_student_submissions(session, student, student.id)
     submissions_by_homework_id = {item.homework_id: item for item in submissions}
-    is_own_draft = and_(
-        HomeworkDraft.homework_id == Homework.id, HomeworkDraft.student_id == student.id
-    )
-    rows = await session.execute(
-        _select_latest_homework(student)
-        .outerjoin(HomeworkDraft, is_own_draft)
-        .add_columns(HomeworkDraft.score_id)
-    )
     responses = []
-    for homework, draft_score_id in rows:
+    for homework, draft_score_id in await _select_received_homework.execute(session, student):
         response = HomeworkResponse.model_validate(homework)
         response.draft_score_id = draft_score_id
         response.submission = submissions_by_homework_id.get(homework.id)
@@ -62,24 +56,12 @@ async def list_student_homework(session: AsyncSession, student: User) -> list[Ho
 
 
 async def list_teacher_homework(session: AsyncSession, teacher: User) -> list[HomeworkResponse]:
-    is_recipient_submission = and_(
-        Submission.homework_id == RECIPIENTS.c.homework_id,
-        Submission.student_id == RECIPIENTS.c.student_id,
-    )
-    rows = await session.execute(
-        select(
-            RECIPIENTS.c.homework_id,
-            func.count().label("student_count"),
-            func.count(Submission.id).label("submitted_count"),
-            func.count(Submission.corrected_at).label("corrected_count"),
-        )
-        .outerjoin(Submission, is_recipient_submission)
-        .where(is_visible_recipient(teacher))
-        .group_by(RECIPIENTS.c.homework_id)
-    )
-    counts_by_homework_id = {row.homework_id: HomeworkCounts.model_validate(row) for row in rows}
-    query = _select_latest_homework(teacher).where(is_managed_by(teacher))
-    responses = [HomeworkResponse.model_validate(row) for row in await session.scalars(query)]
+    rows = await _select_counts.execute(session, teacher)
+    counts_by_homework_id = {
+        row["homework_id"]: HomeworkCounts.model_validate(row) for row in rows.mappings()
+    }
+    result = await _select_managed_homework.execute(session, teacher)
+    responses = [HomeworkResponse.model_validate(homework) for homework in result.scalars()]
     for response in responses:
         response.counts = counts_by_homework_id.get(response.id, EMPTY_COUNTS)
     return responses
@@ -89,39 +71,33 @@ async def list_recipients(
     session: AsyncSession, teacher: User, homework_id: UUID
 ) -> list[RecipientResponse]:
     """The teacher's students who received the homework, by name."""
-    recipient_ids = select(RECIPIENTS.c.student_id).where(RECIPIENTS.c.homework_id == homework_id)
-    students = await session.scalars(
-        select(User)
-        .where(User.id.in_(recipient_ids), User.id.in_(select_visible_user_ids(teacher)))
-        .order_by(User.last_name, User.first_name)
-    )
-    query = select_visible_submissions(teacher).where(Submission.homework_id == homework_id)
-    submissions = {item.student.id: item for item in await _list_submissions(session, query)}
+    students = await _select_recipients.execute(session, teacher, homework_id=homework_id)
+    result = await _select_homework_submissions.execute(session, teacher, homework_id=homework_id)
+    submissions = {item.student.id: item for item in _build_summaries(result)}
     return [
-        RecipientResponse(
-            student=PersonResponse.model_validate(student), submission=submissions.get(student.id)
-        )
-        for student in students
+        RecipientResponse(student=student, submission=submissions.get(student.id))
+        for student in PersonResponse.validate_rows(students)
     ]
 
 
 async def list_student_submissions(
     session: AsyncSession, viewer: User, student_id: UUID
 ) -> list[SubmissionSummaryResponse]:
-    query = select_visible_submissions(viewer).where(Submission.student_id == student_id)
-    return await _list_submissions(session, query.order_by(Submission.submitted_at.desc()))
+    result = await _select_student_submissions.execute(session, viewer, student_id=student_id)
+    return _build_summaries(result)
 
 
 async def list_pending_submissions(
     session: AsyncSession, teacher: User
 ) -> list[SubmissionSummaryResponse]:
-    query = select_visible_submissions(teacher).where(
-        Submission.corrected_at.is_(None), Submission.homework.has(is_managed_by(teacher))
-    )
-    return await _list_submissions(session, query.order_by(Submission.submitted_at))
+    return _build_summaries(await _select_pending_submissions.execute(session, teacher))
 
 
-def _select_latest_homework(viewer: User) -> Select[Homework]:
+def _build_summaries(result: Result[Submission]) -> list[SubmissionSummaryResponse]:
+    return [SubmissionSummaryResponse.model_validate(row) for row in result.scalars()]
+
+
+def _select_latest_homework(viewer: Viewer) -> Select[Homework]:
     return (
         select_visible_homework(viewer)
         .options(*HOMEWORK_OPTIONS)
@@ -130,10 +106,71 @@ def _select_latest_homework(viewer: User) -> Select[Homework]:
     )
 
 
-async def _list_submissions(
-    session: AsyncSession, query: Select[Submission]
-) -> list[SubmissionSummaryResponse]:
-    rows = await session.scalars(
-        query.options(*SUBMISSION_SUMMARY_OPTIONS).limit(MAX_SUBMISSION_COUNT)
+@ViewerQuery
+def _select_received_homework(student: Viewer) -> Select[Homework, UUID]:
+    is_own_draft = and_(
+        HomeworkDraft.homework_id == Homework.id, HomeworkDraft.student_id == student.id
     )
-    return [SubmissionSummaryResponse.model_validate(row) for row in rows]
+    return (
+        _select_latest_homework(student)
+        .outerjoin(HomeworkDraft, is_own_draft)
+        .add_columns(HomeworkDraft.score_id)
+    )
+
+
+@ViewerQuery
+def _select_managed_homework(teacher: Viewer) -> Select[Homework]:
+    return _select_latest_homework(teacher).where(is_managed_by(teacher))
+
+
+@ViewerQuery
+def _select_counts(teacher: Viewer) -> Select[UUID, int, int, int]:
+    states = select_recipient_states(teacher).subquery()
+    return select(
+        states.c.homework_id,
+        func.count().label("student_count"),
+        func.count().filter(states.c.is_submitted).label("submitted_count"),
+        func.count().filter(states.c.is_corrected).label("corrected_count"),
+    ).group_by(states.c.homework_id)
+
+
+@ViewerQuery
+def _select_recipients(teacher: Viewer) -> Select[UUID, str]:
+    recipient_ids = select(RECIPIENTS.c.student_id).where(
+        RECIPIENTS.c.homework_id == bindparam("homework_id"), is_visible_recipient(teacher)
+    )
+    return (
+        select(User.id, User.display_name)
+        .where(is_in_subquery(User.id, recipient_ids))
+        .order_by(User.last_name, User.first_name)
+    )
+
+
+def _select_summaries(viewer: Viewer) -> Select[Submission]:
+    submissions = select_visible_submissions(viewer).options(*SUBMISSION_SUMMARY_OPTIONS)
+    return submissions.limit(MAX_SUBMISSION_COUNT)
+
+
+@ViewerQuery
+def _select_homework_submissions(teacher: Viewer) -> Select[Submission]:
+    return _select_summaries(teacher).where(Submission.homework_id == bindparam("homework_id"))
+
+
+@ViewerQuery
+def _select_student_submissions(viewer: Viewer) -> Select[Submission]:
+    submissions = _select_summaries(viewer).where(Submission.student_id == bindparam("student_id"))
+    return submissions.order_by(Submission.submitted_at.desc())
+
+
+@ViewerQuery
+def _select_pending_submissions(teacher: Viewer) -> Select[Submission]:
+    is_managed = (
+        select(is_managed_by(teacher))
+        .where(Homework.id == Submission.homework_id)
+        .correlate(Submission)
+    )
+    return (
+        _select_summaries(teacher)
+        .where(Submission.corrected_at.is_(None), is_managed.scalar_subquery())
+        .order_by(Submission.submitted_at)
+    )

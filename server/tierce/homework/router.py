@@ -1,12 +1,11 @@
 from http import HTTPStatus
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from tierce.auth.dependencies import CurrentStudent, CurrentTeacher, CurrentUser
 from tierce.auth.large_body import create_large_body_route
-from tierce.dependencies import DatabaseSession
+from tierce.dependencies import DatabaseSession, StudentIdQuery
 from tierce.homework import lists, service, submissions
 from tierce.homework.schemas import (
     CorrectionSave,
@@ -74,7 +73,7 @@ async def save_draft(
 async def list_submissions(
     session: DatabaseSession,
     user: CurrentUser,
-    student_id: Annotated[UUID | None, Query(alias="studentId")] = None,
+    student_id: StudentIdQuery = None,
 ) -> list[SubmissionSummaryResponse]:
     """The submissions of `studentId` (by default the caller's), newest first."""
     return await lists.list_student_submissions(session, user, student_id or user.id)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import Select, bindparam, delete, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,23 +11,28 @@ from tierce.files.service import require_attachable_file
 from tierce.homework.schemas import HomeworkSave, HomeworkScore
 from tierce.homework.visibility import is_managed_by, select_visible_homework
 from tierce.models import ClassTeacher, Homework, HomeworkStudent, Role, Submission, User
+from tierce.users.viewer_query import Viewer, ViewerQuery
 from tierce.users.visibility import select_visible_user_ids
 
 
 async def get_homework_score(
     session: AsyncSession, viewer: User, homework_id: UUID
 ) -> HomeworkScore:
-    result = await session.execute(
+    row = (await _select_homework_score.execute(session, viewer, homework_id=homework_id)).first()
+    if row is None:
+        raise NotFoundError(f"homework_id={homework_id} does not exist or has no score")
+    return HomeworkScore.model_validate(row)
+
+
+@ViewerQuery
+def _select_homework_score(viewer: Viewer) -> Select[str | None, str | None]:
+    return (
         select_visible_homework(viewer)
-        .where(Homework.id == homework_id, Homework.score_title.is_not(None))
+        .where(Homework.id == bindparam("homework_id"), Homework.score_title.is_not(None))
         .with_only_columns(
             Homework.score_title.label("title"), Homework.score_content.label("content")
         )
     )
-    row = result.first()
-    if row is None:
-        raise NotFoundError(f"homework_id={homework_id} does not exist or has no score")
-    return HomeworkScore.model_validate(row)
 
 
 async def save_homework(

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
@@ -14,19 +14,26 @@ from tierce.homework.lists import SUBMISSION_SUMMARY_OPTIONS
 from tierce.homework.schemas import CorrectionSave, SubmissionCreate
 from tierce.homework.visibility import select_visible_homework, select_visible_submissions
 from tierce.models import Homework, HomeworkDraft, Submission, User
+from tierce.users.viewer_query import Viewer, ViewerQuery
 
 
 async def get_submission(session: AsyncSession, viewer: User, submission_id: UUID) -> Submission:
     """Return a visible submission with its score and annotations."""
-    submission = await session.scalar(
-        select_visible_submissions(viewer)
-        .where(Submission.id == submission_id)
-        .options(*SUBMISSION_SUMMARY_OPTIONS)
-        .options(undefer(Submission.score_content), undefer(Submission.annotations))
-    )
+    result = await _select_submission.execute(session, viewer, submission_id=submission_id)
+    submission = result.scalar()
     if submission is None:
         raise NotFoundError(f"submission_id={submission_id} does not exist")
     return submission
+
+
+@ViewerQuery
+def _select_submission(viewer: Viewer) -> Select[Submission]:
+    return (
+        select_visible_submissions(viewer)
+        .where(Submission.id == bindparam("submission_id"))
+        .options(*SUBMISSION_SUMMARY_OPTIONS)
+        .options(undefer(Submission.score_content), undefer(Submission.annotations))
+    )
 
 
 async def save_draft(

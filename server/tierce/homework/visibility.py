@@ -1,16 +1,35 @@
 """Who receives homework, and who may see it and its submissions."""
 
-from sqlalchemy import ColumnElement, Select, any_, func, or_, select, union
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    false,
+    func,
+    or_,
+    select,
+    true,
+    union_all,
+)
 
 from tierce.models import Homework, HomeworkStudent, Submission, User
+from tierce.sql_expressions import is_in_subquery
+from tierce.users.viewer_query import Viewer
 from tierce.users.visibility import select_visible_user_ids
 
-# The pairs (homework_id, student_id). A newcomer does not owe what was over before they enrolled,
-# and a student who changes class keeps what they handed in.
-RECIPIENTS = union(
-    select(HomeworkStudent.homework_id, HomeworkStudent.student_id),
-    select(Submission.homework_id, Submission.student_id).correlate(None),
-    select(Homework.id, User.id)
+NO_SUBMISSION = (false().label("is_submitted"), false().label("is_corrected"))
+# One row for each reason why a student has homework. A newcomer does not owe what was over before
+# they enrolled, and a student who changes class keeps what they handed in.
+RECIPIENTS = union_all(
+    select(
+        Submission.homework_id,
+        Submission.student_id,
+        true().label("is_submitted"),
+        Submission.corrected_at.is_not(None).label("is_corrected"),
+    ).correlate(None),
+    select(HomeworkStudent.homework_id, HomeworkStudent.student_id, *NO_SUBMISSION),
+    select(Homework.id, User.id, *NO_SUBMISSION)
     .join(User, User.class_id == Homework.class_id)
     .correlate(None)
     .where(
@@ -21,25 +40,39 @@ RECIPIENTS = union(
 ).subquery("recipients")
 
 
-def is_visible_recipient(viewer: User) -> ColumnElement[bool]:
-    # PostgreSQL pushes an array into the branches of the union, where indexes apply. With `IN`
-    # it would compute the recipients of the whole school first.
-    user_ids = func.array(select_visible_user_ids(viewer).scalar_subquery())
-    return RECIPIENTS.c.student_id == any_(user_ids)
+def is_visible_recipient(viewer: Viewer) -> ColumnElement[bool]:
+    return is_in_subquery(RECIPIENTS.c.student_id, select_visible_user_ids(viewer))
 
 
-def select_visible_homework(viewer: User) -> Select[Homework]:
-    """What a student has received; what a teacher has assigned or their students have received."""
-    received_ids = select(RECIPIENTS.c.homework_id).where(is_visible_recipient(viewer))
-    return select(Homework).where(
-        or_(Homework.teacher_id == viewer.id, Homework.id.in_(received_ids))
+def select_recipient_states(viewer: Viewer) -> Select[UUID, UUID, bool, bool]:
+    """One row for each piece of homework and each of its recipients whom `viewer` sees."""
+    return (
+        select(
+            RECIPIENTS.c.homework_id,
+            RECIPIENTS.c.student_id,
+            func.bool_or(RECIPIENTS.c.is_submitted).label("is_submitted"),
+            func.bool_or(RECIPIENTS.c.is_corrected).label("is_corrected"),
+        )
+        .where(is_visible_recipient(viewer))
+        .group_by(RECIPIENTS.c.homework_id, RECIPIENTS.c.student_id)
     )
 
 
-def select_visible_submissions(viewer: User) -> Select[Submission]:
-    return select(Submission).where(Submission.student_id.in_(select_visible_user_ids(viewer)))
+def select_visible_homework(viewer: Viewer) -> Select[Homework]:
+    """What a student has received; what a teacher has assigned or their students have received."""
+    received_ids = select(RECIPIENTS.c.homework_id).where(is_visible_recipient(viewer))
+    return select(Homework).where(
+        or_(Homework.teacher_id == viewer.id, is_in_subquery(Homework.id, received_ids.distinct()))
+    )
 
 
-def is_managed_by(teacher: User) -> ColumnElement[bool]:
+def select_visible_submissions(viewer: Viewer) -> Select[Submission]:
+    return select(Submission).where(
+        is_in_subquery(Submission.student_id, select_visible_user_ids(viewer))
+    )
+
+
+def is_managed_by(teacher: Viewer) -> ColumnElement[bool]:
     """Among visible homework: the teacher's own, and that of a colleague who has left."""
-    return or_(Homework.teacher_id == teacher.id, ~Homework.teacher.has(User.active.is_(True)))
+    is_author_active = select(User.active).where(User.id == Homework.teacher_id).correlate(Homework)
+    return or_(Homework.teacher_id == teacher.id, is_author_active.scalar_subquery().is_not(True))

@@ -32,7 +32,7 @@ class MessageState(StrEnum):
 class Message(Base):
     __tablename__ = "messages"
     __table_args__ = (
-        UniqueConstraint("thread_id", "sequence"),
+        UniqueConstraint("thread_id", "sequence", postgresql_include=["author_id"]),
         UniqueConstraint("author_id", "client_id"),
         CheckConstraint("char_length(text) <= 2000", name="text_length"),
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -75,6 +75,7 @@ class Submission(Base):
     __tablename__ = "submissions"
     __table_args__ = (
         UniqueConstraint("homework_id", "student_id"),
+        Index(None, "student_id", "corrected_at", postgresql_include=["homework_id"]),
         CheckConstraint("(score_content IS NULL) <> (file_id IS NULL)", name="score_or_file"),
         CheckConstraint("mark BETWEEN 0 AND 20", name="mark_range"),
         CheckConstraint("(mark IS NULL) = (corrected_at IS NULL)", name="corrected_has_mark"),
@@ -82,7 +83,7 @@ class Submission(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     homework_id: Mapped[UUID] = mapped_column(ForeignKey("homework.id", ondelete="CASCADE"))
-    student_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    student_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     # Incremented by each resubmission.
     version: Mapped[int] = mapped_column(default=1)
     # A MusicXML snapshot, independent of the student's score.

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, inspect
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from tierce.models.base import Base, get_current_time
@@ -61,9 +62,9 @@ class User(Base):
             self.enrolled_at = get_current_time()
         return class_id
 
-    @property
+    @hybrid_property
     def display_name(self) -> str:
-        return f"{self.first_name} {self.last_name}"
+        return self.first_name + " " + self.last_name
 
 
 class ClassTeacher(Base):

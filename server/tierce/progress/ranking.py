@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import Select, delete, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tierce.exercises.service import is_in_school_year
+from tierce.exercises.service import IS_IN_SCHOOL_YEAR
 from tierce.models import Attempt, CohortScope, Role, User, YearGrade, YearRanking
 from tierce.models.progress import GRADE_COUNT
 from tierce.school.schemas import SchoolSettingsFields
@@ -56,7 +56,8 @@ def _select_grades(
 ) -> Select[*tuple[Any, ...]]:
     best_scores = (
         select(Attempt.user_id, func.max(Attempt.score).label("score"))
-        .where(is_in_school_year(year))
+        .where(IS_IN_SCHOOL_YEAR)
+        .params(year.bounds)
         .group_by(Attempt.user_id, Attempt.exercise_id)
         .subquery()
     )

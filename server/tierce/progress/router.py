@@ -1,8 +1,7 @@
 from fastapi import APIRouter
 
 from tierce.auth.dependencies import CurrentUser
-from tierce.dependencies import DatabaseSession
-from tierce.exercises.router import StudentIdQuery
+from tierce.dependencies import DatabaseSession, StudentIdQuery
 from tierce.progress import service
 from tierce.progress.schemas import ProgressResponse
 

@@ -12,6 +12,10 @@ class SchoolYear:
     # Exclusive.
     ends_at: datetime
 
+    @property
+    def bounds(self) -> dict[str, object]:
+        return {"year_starts_at": self.starts_at, "year_ends_at": self.ends_at}
+
 
 def get_school_year(school: SchoolSettingsFields, instant: datetime) -> SchoolYear:
     """Return the school year that contains `instant`."""

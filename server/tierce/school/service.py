@@ -5,9 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tierce.models import SchoolSettings
 from tierce.school.schemas import SchoolSettingsFields
 
+SELECT_SCHOOL_SETTINGS = select(SchoolSettings.__table__)
+
 
 async def get_school_settings(session: AsyncSession) -> SchoolSettingsFields:
-    row = (await session.execute(select(SchoolSettings.__table__))).first()
+    row = (await session.execute(SELECT_SCHOOL_SETTINGS)).first()
     return SchoolSettingsFields.model_validate(row) if row else SchoolSettingsFields()
 
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 
 from tierce.auth.dependencies import CurrentUser
 from tierce.auth.large_body import create_large_body_route
-from tierce.dependencies import DatabaseSession
+from tierce.dependencies import DatabaseSession, StudentIdQuery
 from tierce.schemas import NonNegativeInt32
 from tierce.scores import service
 from tierce.scores.schemas import (
@@ -26,7 +26,7 @@ upload_router = APIRouter(route_class=create_large_body_route(MAX_SCORE_BODY_BYT
 async def list_scores(
     session: DatabaseSession,
     user: CurrentUser,
-    student_id: Annotated[UUID | None, Query(alias="studentId")] = None,
+    student_id: StudentIdQuery = None,
 ) -> list[ScoreSummaryResponse]:
     """The scores of `studentId` (by default the caller's), last edited first."""
     scores = await service.list_scores(session, user, student_id or user.id)

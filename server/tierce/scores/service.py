@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
@@ -10,24 +10,35 @@ from sqlalchemy.orm import undefer
 from tierce.errors import ErrorCode, ForbiddenError, NotFoundError
 from tierce.models import Score, User
 from tierce.scores.schemas import ScoreSave, ScoreVersionResponse
+from tierce.users.viewer_query import Viewer, ViewerQuery
 from tierce.users.visibility import select_visible_user_ids
 
 REVISION_EPOCH = datetime(2025, 1, 1, tzinfo=UTC)
 
 
-def select_visible_scores(viewer: User) -> Select[Score]:
+def select_visible_scores(viewer: Viewer) -> Select[Score]:
     return select(Score).where(Score.owner_id.in_(select_visible_user_ids(viewer)), ~Score.deleted)
 
 
+@ViewerQuery
+def _select_owner_scores(viewer: Viewer) -> Select[Score]:
+    scores = select_visible_scores(viewer).where(Score.owner_id == bindparam("owner_id"))
+    return scores.order_by(Score.updated_at.desc(), Score.id)
+
+
+@ViewerQuery
+def _select_score(viewer: Viewer) -> Select[Score]:
+    scores = select_visible_scores(viewer).where(Score.id == bindparam("score_id"))
+    return scores.options(undefer(Score.content))
+
+
 async def list_scores(session: AsyncSession, viewer: User, owner_id: UUID) -> Sequence[Score]:
-    query = select_visible_scores(viewer).where(Score.owner_id == owner_id)
-    return (await session.scalars(query.order_by(Score.updated_at.desc(), Score.id))).all()
+    return (await _select_owner_scores.execute(session, viewer, owner_id=owner_id)).scalars().all()
 
 
 async def get_score(session: AsyncSession, viewer: User, score_id: UUID) -> Score:
     """Return a visible score with its content."""
-    query = select_visible_scores(viewer).where(Score.id == score_id)
-    score = await session.scalar(query.options(undefer(Score.content)))
+    score = (await _select_score.execute(session, viewer, score_id=score_id)).scalar()
     if score is None:
         raise NotFoundError(f"score_id={score_id} does not exist")
     return score

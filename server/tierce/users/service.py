@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -6,7 +6,10 @@ from tierce.errors import ConflictError, ErrorCode
 from tierce.models import SchoolClass, User
 from tierce.school.service import get_school_settings
 from tierce.users.schemas import ClassResponse, PersonResponse, ProfileResponse, UserCreate
+from tierce.users.viewer_query import Viewer, ViewerQuery
 from tierce.users.visibility import select_visible_class_ids
+
+SELECT_USER = select(User).where(User.id == bindparam("id"))
 
 
 async def create_user(session: AsyncSession, fields: UserCreate) -> User:
@@ -29,12 +32,10 @@ async def find_user_by_identifier(session: AsyncSession, identifier: str) -> Use
 
 
 async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
-    classes = await session.scalars(
-        select(SchoolClass)
-        .where(SchoolClass.id.in_(select_visible_class_ids(user)))
-        .order_by(SchoolClass.school_year.desc(), SchoolClass.name)
+    classes = (await _select_classes.execute(session, user)).scalars()
+    teacher = (
+        await session.scalar(SELECT_USER, {"id": user.teacher_id}) if user.teacher_id else None
     )
-    teacher = await session.get(User, user.teacher_id) if user.teacher_id else None
     return ProfileResponse(
         id=user.id,
         identifier=user.identifier,
@@ -45,4 +46,13 @@ async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
         classes=[ClassResponse.model_validate(school_class) for school_class in classes],
         teacher=PersonResponse.model_validate(teacher) if teacher else None,
         time_zone=(await get_school_settings(session)).time_zone.key,
+    )
+
+
+@ViewerQuery
+def _select_classes(viewer: Viewer) -> Select[SchoolClass]:
+    return (
+        select(SchoolClass)
+        .where(SchoolClass.id.in_(select_visible_class_ids(viewer)))
+        .order_by(SchoolClass.school_year.desc(), SchoolClass.name)
     )

@@ -37,7 +37,7 @@ class MoveForm(Form):
 async def list_classes(page: AdminPage, parameters: ListQuery) -> Response:
     student_count = select(func.count()).where(User.class_id == SchoolClass.id, User.active)
     teacher_names = (
-        select(func.aggregate_strings(User.first_name + " " + User.last_name, ", "))
+        select(func.aggregate_strings(User.display_name, ", "))
         .join_from(User, ClassTeacher)
         .where(ClassTeacher.class_id == SchoolClass.id)
     )

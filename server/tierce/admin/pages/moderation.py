@@ -1,11 +1,10 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from sqlalchemy import or_
+from sqlalchemy import Select, or_, select
 
 from tierce.admin.context import AdminPage
 from tierce.admin.listing import ListQuery, load_listing
-from tierce.chat.message_views import select_messages_with_authors
 from tierce.chat.moderation import moderate_message
 from tierce.models import Message, MessageState, Thread, User
 from tierce.school.service import get_school_settings
@@ -19,7 +18,7 @@ router = APIRouter(prefix="/moderation")
 @router.get("")
 async def list_reported_messages(page: AdminPage, parameters: ListQuery) -> Response:
     statement = (
-        select_messages_with_authors()
+        _select_messages_with_authors()
         .add_columns(Thread)
         .join(Thread, Thread.id == Message.thread_id)
         .where(
@@ -37,7 +36,7 @@ async def list_reported_messages(page: AdminPage, parameters: ListQuery) -> Resp
 async def show_reported_message(page: AdminPage, message_id: UUID) -> Response:
     reported = await page.get_row(Message, message_id)
     rows = await page.session.execute(
-        select_messages_with_authors()
+        _select_messages_with_authors()
         .where(Message.thread_id == reported.thread_id)
         .where(
             Message.sequence.between(
@@ -59,3 +58,8 @@ async def show_reported_message(page: AdminPage, message_id: UUID) -> Response:
 async def decide_on_message(page: AdminPage, message_id: UUID, state: MessageState) -> Response:
     await moderate_message(page.session, await page.get_row(Message, message_id), state)
     return page.redirect_to("/moderation", _("Saved."))
+
+
+def _select_messages_with_authors() -> Select[Message, User]:
+    """The author of a row is None once they have been erased."""
+    return select(Message, User).outerjoin(User, User.id == Message.author_id)
