@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import AppRoot from "@/app/AppRoot";
 import { CredentialStore } from "@/services/session/credentialStore";
@@ -32,7 +32,8 @@ export async function renderSignedIn({
 }
 
 export async function pressControl(role, name) {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls.at(-1)));
 }
 
 /** Jest has no layout engine; this gives every view that measures itself a phone's width. */
