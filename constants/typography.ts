@@ -24,5 +24,8 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** The largest system text scale: the 200% that WCAG asks for. */
+export const MAX_FONT_SCALE = 2;
+
 /** The largest system text scale for labels inside a control of fixed size. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;

@@ -9,8 +9,12 @@ export function useBottomMargin(): number {
   return Math.max(useSafeAreaInsets().bottom, SPACING.md);
 }
 
+export function useHasTabBar(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
 /** Returns the padding that keeps scrolled content above the floating tab bar, if there is one. */
 export function useBottomInset(): number {
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = useHasTabBar();
   return useBottomMargin() + (hasTabBar ? TAB_BAR_HEIGHT + SPACING.lg : 0);
 }

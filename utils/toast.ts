@@ -3,5 +3,6 @@ import Toast from "react-native-toast-message";
 export type ToastType = "success" | "error";
 
 export function showToast(type: ToastType, message: string): void {
-  Toast.show({ type, text1: message });
+  // At the bottom an error would cover the piano, or be hidden by Android's keyboard or a sheet.
+  Toast.show({ type, text1: message, position: type === "error" ? "top" : "bottom" });
 }

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
+import { createProfile, createTokenResponse } from "@/test/factories/accounts";
 import { failWith, failWithNetworkError } from "@/test/fakes/fakeServer";
 import { pressControl, renderSignedOut } from "@/test/renderApp";
 
@@ -46,4 +48,31 @@ it("leads from Forgotten password to the code form", async () => {
   await pressControl("button", "Send a code");
 
   expect(await screen.findByLabelText("Code")).toBeOnTheScreen();
+});
+
+it("points an administrator to the web console", async () => {
+  const credentials = createTokenResponse({ user: createProfile({ role: "admin" }) });
+  await renderSignedOut({ handlers: { "POST /auth/login": () => credentials } });
+
+  await submitCredentials();
+
+  expect(await screen.findByText("Use the web console")).toBeOnTheScreen();
+});
+
+it("offers Retry when the account's stored work cannot be read", async () => {
+  const { device } = await renderSignedOut();
+  jest.spyOn(device.keyValueStorage, "getItem").mockRejectedValue(new Error("I/O error"));
+
+  await submitCredentials();
+
+  expect(await screen.findByText("Your saved work could not be opened")).toBeOnTheScreen();
+});
+
+it("announces a field's error to a screen reader", async () => {
+  await renderSignedOut();
+
+  await pressControl("button", "Sign in");
+  await screen.findByText("Enter your identifier.");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter your identifier.");
 });

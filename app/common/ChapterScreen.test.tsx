@@ -31,6 +31,12 @@ it("links only to web addresses", async () => {
   expect(await screen.findByRole("link")).toHaveTextContent("Site");
 });
 
+it("does not underline a link that cannot be opened", async () => {
+  await openChapter({ body: "[Call](tel:123)" });
+
+  expect(await screen.findByText("Call")).not.toHaveStyle({ textDecorationLine: "underline" });
+});
+
 it("resumes a failed video where it stopped", async () => {
   const { device } = await openChapter({ videoRef: "video-1" });
   const findSurface = () => waitFor(() => screen.UNSAFE_getByType(device.VideoSurface).props);

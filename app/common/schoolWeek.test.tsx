@@ -3,6 +3,7 @@ import { Linking } from "react-native";
 
 import { createProfile } from "@/test/factories/accounts";
 import { createAttempt, createProgress, EXERCISES } from "@/test/factories/exercises";
+import { createSubmission } from "@/test/factories/homework";
 import { failWithNetworkError } from "@/test/fakes/fakeServer";
 import { emitLayoutEvents, pressControl, renderSignedIn } from "@/test/renderApp";
 
@@ -14,6 +15,12 @@ const STUDENTS = ["Léa Moreau", "Yuki Sato"].map((displayName) => ({
   grade: 5,
   overdueCount: 0,
 }));
+const STUDENT_SCORE = {
+  id: "score-1",
+  title: "Chorale",
+  staves: 2,
+  updatedAt: "2026-03-09T10:00:00Z",
+};
 const SESSION = {
   id: "session-1",
   classId: "class-1",
@@ -47,6 +54,9 @@ function openHome({ user, session = SESSION } = {}) {
       "GET /homework": () => [],
       "GET /submissions/pending": () => [],
       "GET /students": () => STUDENTS,
+      "GET /classes/class-1/errors": () => createProgress().frequentErrors,
+      "GET /scores": ({ params }) => (params?.studentId ? [STUDENT_SCORE] : []),
+      "GET /scores/score-1": () => ({ ...STUDENT_SCORE, content: createSubmission().scoreContent }),
       "GET /exercises": () => EXERCISES,
       "GET /progress": () => createProgress(),
       "GET /attempts": () => [createAttempt({ answer: "{}", score: 80 })],
@@ -137,4 +147,35 @@ it("flags an attempt whose stored answer gets another score", async () => {
   await pressControl("button", /Léa Moreau/);
 
   expect(await screen.findByText("Regraded: 0")).toBeOnTheScreen();
+});
+
+it("shows a class's most frequent error", async () => {
+  await openHome({ user: TEACHER });
+  await pressControl("tab", "Students");
+
+  await pressControl("button", /Class overview/);
+
+  expect(await screen.findByText("Parallel fifths")).toBeOnTheScreen();
+});
+
+describe("a student's page", () => {
+  beforeEach(async () => {
+    await openHome({ user: TEACHER });
+    await pressControl("tab", "Students");
+    await pressControl("button", /Léa Moreau/);
+  });
+
+  it("opens the review of an attempt", async () => {
+    await pressControl("button", /10 Mar 2026/);
+
+    expect(await screen.findByText("27 missing notes")).toBeOnTheScreen();
+  });
+
+  it("opens a score for playback", async () => {
+    await pressControl("radio", "Scores");
+
+    await pressControl("button", /Chorale/);
+
+    expect(await screen.findByRole("button", { name: "Play" })).toBeOnTheScreen();
+  });
 });

@@ -38,8 +38,9 @@ export default function ExerciseResultScreen({
   const attemptName = attemptNumber
     ? t("result.attemptNumber", { number: attemptNumber })
     : format(attempt.createdAt, "PP", { locale: dateLocale });
-  const duration = t("result.duration", {
-    minutes: Math.floor(attempt.durationSec / SECONDS_PER_MINUTE),
+  const minutes = Math.floor(attempt.durationSec / SECONDS_PER_MINUTE);
+  const duration = t(minutes > 0 ? "result.duration" : "result.shortDuration", {
+    minutes,
     seconds: attempt.durationSec % SECONDS_PER_MINUTE,
   });
   const openExercise = (exerciseId: string): void =>

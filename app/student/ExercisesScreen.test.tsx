@@ -110,3 +110,12 @@ it("sounds the reference note before a note is sung", async () => {
 
   expect(device.synth.playedNotes).toMatchObject([[{ midiNumber: 69 }]]);
 });
+
+it("keeps the screen awake in the runner", async () => {
+  const { device } = await openExercises();
+  const keepScreenAwake = jest.spyOn(device, "keepScreenAwake");
+
+  await pressControl("button", /Root positions/);
+
+  await waitFor(() => expect(keepScreenAwake).toHaveBeenCalledTimes(1));
+});

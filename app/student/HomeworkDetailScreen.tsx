@@ -9,6 +9,7 @@ import SectionHeader from "@/components/common/SectionHeader";
 import HomeworkLoader from "@/components/homework/HomeworkLoader";
 import InstructionsCard from "@/components/homework/InstructionsCard";
 import SubmissionPill from "@/components/homework/SubmissionPill";
+import DraftPreview from "@/components/student/homework/DraftPreview";
 import DuePill from "@/components/student/homework/DuePill";
 import SubmissionSection from "@/components/student/homework/SubmissionSection";
 import WorkActions from "@/components/student/homework/WorkActions";
@@ -25,6 +26,7 @@ export default function HomeworkDetailScreen({
         <>
           <AppBar
             title={homework.title}
+            titleLineCount={2}
             subtitle={homework.schoolClass?.name}
             isLarge={false}
             onBack={navigation.goBack}
@@ -40,6 +42,9 @@ export default function HomeworkDetailScreen({
             {homework.submission && <SubmissionSection submission={homework.submission} />}
             <SectionHeader title={t("instructions")} />
             <InstructionsCard homework={homework} />
+            {!homework.submission && homework.draftScoreId && (
+              <DraftPreview scoreId={homework.draftScoreId} />
+            )}
           </ScrollContent>
           {homework.submission?.status !== "corrected" && (
             <ActionBar>

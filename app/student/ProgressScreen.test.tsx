@@ -49,3 +49,11 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+it("says when the exercise of a past attempt no longer exists", async () => {
+  await openProgress(createAttempt({ exerciseId: "removed-1" }));
+
+  await pressControl("button", /10 Mar 2026/);
+
+  expect(await screen.findByText("This is no longer available.")).toBeOnTheScreen();
+});

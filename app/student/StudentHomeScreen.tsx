@@ -40,7 +40,9 @@ export default function StudentHomeScreen(): ReactNode {
       clock={clock}
       mainQuery={homeworkQuery}
       onRefresh={refreshScreen}
-      heroItems={<StudentFacts progress={progressQuery.currentData} />}
+      heroItems={
+        <StudentFacts progress={progressQuery.currentData} isLoading={progressQuery.isFetching} />
+      }
     >
       <LinkCards />
       <TodaySessions today={clock.day} query={sessionsQuery} />

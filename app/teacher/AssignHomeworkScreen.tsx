@@ -10,7 +10,7 @@ export default function AssignHomeworkScreen({
 }: RootScreenProps<"AssignHomework">): ReactNode {
   const closeScreen = useCloseScreen();
   return (
-    <Screen>
+    <Screen background="surface">
       <AssignmentForm {...params} onClose={closeScreen} />
     </Screen>
   );

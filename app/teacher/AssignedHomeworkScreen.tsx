@@ -43,6 +43,7 @@ export default function AssignedHomeworkScreen({
         <>
           <AppBar
             title={homework.title}
+            titleLineCount={2}
             subtitle={homework.schoolClass?.name ?? t("assign.chosenStudents")}
             onBack={navigation.goBack}
           >

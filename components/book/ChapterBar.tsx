@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/common/AppText";
 import Button from "@/components/common/Button";
 import IconButton from "@/components/common/IconButton";
-import { SPACING } from "@/constants/theme";
+import { APP_BAR_HEIGHT, SPACING } from "@/constants/theme";
 
 type ChapterBarProps = {
   title: string;
@@ -42,11 +42,11 @@ export default function ChapterBar({
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 60,
+    minHeight: APP_BAR_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: SPACING.xs,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.lg,
   },
   title: { flex: 1 },
   action: { maxWidth: "50%" },

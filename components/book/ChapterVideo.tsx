@@ -8,6 +8,7 @@ import { RADII, SPACING } from "@/constants/theme";
 import { useDevice } from "@/context/DeviceContext";
 import { useAccount } from "@/context/SessionContext";
 import { createStyleHook, useTheme } from "@/context/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { fetchVideoUrl } from "@/services/book.service";
 import type { VideoStatus } from "@/services/device/types";
 import { selectIsOnline } from "@/store/connectivity";
@@ -28,6 +29,7 @@ export default function ChapterVideo({ chapterId }: ChapterVideoProps): ReactNod
   const isOnline = useAppSelector(selectIsOnline);
   const [stream, setStream] = useState<{ status: VideoStatus; url?: string }>();
   const [resumeSec, setResumeSec] = useState(0);
+  useAnnouncement(stream?.status === "failed" ? t("video.failed") : undefined);
 
   function startVideo(): void {
     setStream({ status: "buffering" });

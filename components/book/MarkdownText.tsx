@@ -9,10 +9,20 @@ import { createStyleHook } from "@/context/ThemeContext";
 
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
-function renderLink({ key, attributes }: ASTNode, children: ReactNode[]): ReactNode {
+function getPlainText({ content, children }: ASTNode): string {
+  return children.length === 0 ? content : children.map(getPlainText).join("");
+}
+
+function renderLink(node: ASTNode, children: ReactNode[]): ReactNode {
+  const { key, attributes } = node;
   const url = String(attributes.href);
   if (!WEB_URL_PATTERN.test(url)) {
-    return <Text key={key}>{children}</Text>;
+    // `children` already have the colour and underline of a link.
+    return (
+      <AppText key={key} variant="reading">
+        {getPlainText(node)}
+      </AppText>
+    );
   }
   return (
     <Text key={key} role="link" onPress={() => void Linking.openURL(url)}>

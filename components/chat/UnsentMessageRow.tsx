@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import AppText from "@/components/common/AppText";
 import Button from "@/components/common/Button";
 import StatusPill from "@/components/common/StatusPill";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { removeRefusedMessage, type UnsentMessage } from "@/store/chat/chat.slice";
 import { queueMessage } from "@/store/chat/chatWrites";
 import { useAppDispatch } from "@/store/hooks";
@@ -16,7 +17,10 @@ type UnsentMessageRowProps = { message: UnsentMessage };
 export default function UnsentMessageRow({ message }: UnsentMessageRowProps): ReactNode {
   const { t } = useTranslation(["chat", "common", "errors"]);
   const dispatch = useAppDispatch();
-  if (!message.errorCode) {
+  const reason = message.errorCode && t(`errors:${message.errorCode}`);
+  useAnnouncement(reason);
+
+  if (!reason) {
     return (
       <OwnMessage text={message.text} variant="pending">
         <StatusPill label={t("pending")} tone="warning" icon="time-outline" />
@@ -26,7 +30,7 @@ export default function UnsentMessageRow({ message }: UnsentMessageRowProps): Re
   return (
     <OwnMessage text={message.text} variant="refused">
       <AppText variant="caption" color="danger" style={styles.reason}>
-        {t(`errors:${message.errorCode}`)}
+        {reason}
       </AppText>
       <Button
         label={t("common:discard")}

@@ -2,7 +2,12 @@ import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
-import { COMPACT_MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from "@/constants/typography";
+import {
+  COMPACT_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
+  TEXT_STYLES,
+  type TextVariant,
+} from "@/constants/typography";
 import { useTheme } from "@/context/ThemeContext";
 
 type AppTextProps = TextProps & {
@@ -24,6 +29,7 @@ export default function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...(isCompact && { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE })}
       {...textProps}
       style={[

@@ -14,8 +14,8 @@ const AVATAR_COLORS: readonly ColorName[] = [
   "voiceLeading",
   "earTraining",
 ];
-/** A hexadecimal alpha of 8%, which keeps the initials at a contrast of 4.5. */
-const BACKGROUND_ALPHA = "14";
+/** A hexadecimal alpha of 7%, which keeps the initials at a contrast of 4.5 on the grey canvas. */
+const BACKGROUND_ALPHA = "11";
 const INITIALS_SIZE_RATIO = 0.36;
 
 type AvatarProps = { name: string; size?: number };

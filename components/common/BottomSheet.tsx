@@ -1,5 +1,14 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "@/constants/theme";
 import { createStyleHook } from "@/context/ThemeContext";
@@ -23,6 +32,9 @@ export default function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useBottomMargin() + SPACING.sm;
+  const { top, left, right } = useSafeAreaInsets();
+  const insetStyle = { paddingTop: top, paddingLeft: left, paddingRight: right };
+
   return (
     <Modal
       aria-label={title}
@@ -32,16 +44,20 @@ export default function BottomSheet({
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={() => onClose()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, insetStyle]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onClose()}
+          // A tap meant to close the keyboard must not discard what was typed.
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.sheet}>
-          <AppBar title={title} isLarge={false} onClose={onClose} />
+        <View onAccessibilityEscape={onClose} style={styles.sheet}>
+          <AppBar title={title} titleLineCount={2} isLarge={false} onClose={onClose} />
           <ScrollView
+            // New content starts at its top.
+            key={title}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom }]}
           >
@@ -64,7 +80,7 @@ const useStyles = createStyleHook(({ colors }) =>
     sheet: {
       width: "100%",
       maxWidth: MAX_CONTENT_WIDTH,
-      maxHeight: "88%",
+      maxHeight: "92%",
       borderTopLeftRadius: RADII.hero,
       borderTopRightRadius: RADII.hero,
       backgroundColor: colors.background,

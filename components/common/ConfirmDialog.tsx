@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SPACING } from "@/constants/theme";
 import { createStyleHook } from "@/context/ThemeContext";
@@ -33,6 +34,7 @@ export default function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top;
   return (
     <Modal
       aria-label={title}
@@ -42,9 +44,9 @@ export default function ConfirmDialog({
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={() => onCancel()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
-          <View style={styles.dialog}>
+          <View onAccessibilityEscape={onCancel} style={styles.dialog}>
             <AppText role="heading" variant="title2">
               {title}
             </AppText>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { SPACING } from "@/constants/theme";
@@ -36,9 +36,12 @@ export default function EmptyState({ title, hint, children }: EmptyStateProps): 
           {hint}
         </AppText>
       ) : null}
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: "center", paddingVertical: SPACING.xl } });
+const styles = StyleSheet.create({
+  card: { alignItems: "center", paddingVertical: SPACING.xl },
+  actions: { gap: SPACING.xs, marginTop: SPACING.sm },
+});

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
+
+/** From this system text scale, the value and the trailing item go under the title. */
+const STACKED_FONT_SCALE = 1.5;
 
 type ListRowProps = {
   title: string;
@@ -26,6 +29,13 @@ export default function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const accessories = (
+    <>
+      {value ? <AppText color="textMuted">{value}</AppText> : null}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {leading}
@@ -36,9 +46,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isStacked && <View style={styles.stacked}>{accessories}</View>}
       </View>
-      {value ? <AppText color="textMuted">{value}</AppText> : null}
-      {trailing}
+      {!isStacked && accessories}
     </>
   );
   if (!onPress) {
@@ -62,4 +72,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1, gap: 2 },
+  stacked: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
 });

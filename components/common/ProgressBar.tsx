@@ -14,6 +14,7 @@ export default function ProgressBar({ label, ratio }: ProgressBarProps): ReactNo
   const percent = Math.round(100 * ratio);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

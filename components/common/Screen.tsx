@@ -3,6 +3,9 @@ import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "@/context/ThemeContext";
+import { useHasTabBar } from "@/hooks/useBottomInset";
+
+import TabBarFade from "./TabBarFade";
 
 type ScreenProps = {
   children: ReactNode;
@@ -18,6 +21,7 @@ export default function Screen({
   hasHero,
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
+  const hasTabBar = useHasTabBar();
   const { top, left, right } = useSafeAreaInsets();
   const insetStyle = { paddingTop: hasHero ? 0 : top, paddingLeft: left, paddingRight: right };
   return (
@@ -27,6 +31,7 @@ export default function Screen({
       style={[styles.screen, insetStyle, { backgroundColor: colors[background] }]}
     >
       {children}
+      {hasTabBar && <TabBarFade color={colors[background]} />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,9 +1,10 @@
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
 import { MAX_CONTENT_WIDTH, SPACING } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { useBottomInset } from "@/hooks/useBottomInset";
+import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 
 type ScrollContentProps = {
   children: ReactNode;
@@ -11,7 +12,6 @@ type ScrollContentProps = {
   header?: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?: () => PromiseLike<unknown>;
-  ref?: Ref<ScrollView>;
 };
 
 /** A screen's scrolling body, with its margins and the room for the tab bar. */
@@ -19,10 +19,11 @@ export default function ScrollContent({
   children,
   header,
   onRefresh,
-  ref,
 }: ScrollContentProps): ReactNode {
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
+  const contentRef = useRef<View>(null);
+  const scrollProps = useFocusedInputScroll(contentRef);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refreshContent(): void {
@@ -33,7 +34,8 @@ export default function ScrollContent({
 
   return (
     <ScrollView
-      ref={ref}
+      {...scrollProps}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && (
@@ -46,8 +48,10 @@ export default function ScrollContent({
         )
       }
     >
-      {header}
-      <View style={[styles.content, { paddingBottom }]}>{children}</View>
+      <View ref={contentRef}>
+        {header}
+        <View style={[styles.content, { paddingBottom }]}>{children}</View>
+      </View>
     </ScrollView>
   );
 }

@@ -7,6 +7,7 @@ import { FONT_FAMILIES } from "@/constants/typography";
 import { createStyleHook, useTheme } from "@/context/ThemeContext";
 
 import AppText from "./AppText";
+import FieldError from "./FieldError";
 import Icon, { type IconName } from "./Icon";
 import IconButton from "./IconButton";
 
@@ -34,7 +35,7 @@ export default function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const note = error ?? hint;
+
   return (
     <View style={styles.field}>
       <AppText variant="label" color="textSecondary">
@@ -46,6 +47,7 @@ export default function TextField({
         {icon && <Icon name={icon} size={18} color={isFocused ? "primary" : "textMuted"} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? "dark" : "light"}
@@ -73,13 +75,10 @@ export default function TextField({
           />
         )}
       </View>
-      {note ? (
-        <AppText
-          role={error ? "alert" : undefined}
-          variant="footnote"
-          color={error ? "danger" : "textMuted"}
-        >
-          {note}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <AppText variant="footnote" color="textMuted">
+          {hint}
         </AppText>
       ) : null}
     </View>

@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import { SPACING, TAB_BAR_HEIGHT } from "@/constants/theme";
+import { APP_BAR_HEIGHT, SPACING, TAB_BAR_HEIGHT } from "@/constants/theme";
 import { useBottomMargin } from "@/hooks/useBottomInset";
 import { useAppSelector } from "@/store/hooks";
 import type { Notice } from "@/store/notices.slice";
@@ -29,6 +30,7 @@ export default function ToastHost(): ReactNode {
     }
   }, [notice]);
 
+  const topOffset = useSafeAreaInsets().top + APP_BAR_HEIGHT + SPACING.xs;
   const bottomOffset = useBottomMargin() + TAB_BAR_HEIGHT + SPACING.md;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  return <Toast config={TOAST_CONFIG} topOffset={topOffset} bottomOffset={bottomOffset} />;
 }

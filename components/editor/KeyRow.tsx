@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { createStyleHook } from "@/context/ThemeContext";
+
 /** The narrowest window in which eight keys fit. */
 const FULL_ROW_WINDOW_WIDTH = 389;
 
@@ -12,6 +14,7 @@ type KeyRowProps = {
 
 /** A row of keys that share its width, and that scrolls on a narrow phone instead of shrinking. */
 export default function KeyRow({ children, pinnedKey }: KeyRowProps): ReactNode {
+  const styles = useStyles();
   const isNarrow = useWindowDimensions().width < FULL_ROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
@@ -24,12 +27,15 @@ export default function KeyRow({ children, pinnedKey }: KeyRowProps): ReactNode 
         {children}
         {!isNarrow && pinnedKey}
       </ScrollView>
-      {isNarrow && pinnedKey && <View>{pinnedKey}</View>}
+      {isNarrow && pinnedKey && <View style={styles.pinned}>{pinnedKey}</View>}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 3 },
-  content: { flexGrow: 1, gap: 3 },
-});
+const useStyles = createStyleHook(({ colors }) =>
+  StyleSheet.create({
+    row: { flexDirection: "row" },
+    content: { flexGrow: 1, gap: 3 },
+    pinned: { paddingLeft: 3, borderLeftWidth: 1, borderLeftColor: colors.borderStrong },
+  }),
+);

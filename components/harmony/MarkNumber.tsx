@@ -9,11 +9,13 @@ import type { ScoreMark } from "./scoreMark";
 
 type MarkNumberProps = { mark: Pick<ScoreMark, "number" | "tone"> };
 
+/** A suggestion or advice is outlined, so that it differs from an error by more than colour. */
 export default function MarkNumber({ mark }: MarkNumberProps): ReactNode {
-  const backgroundColor = useTheme().colors[TONES[mark.tone].foreground];
+  const color = useTheme().colors[TONES[mark.tone].foreground];
+  const isOutlined = mark.tone === "warning";
   return (
-    <View style={[styles.disc, { backgroundColor }]}>
-      <AppText variant="pill" color="surface" isCompact>
+    <View style={[styles.disc, { borderColor: color }, !isOutlined && { backgroundColor: color }]}>
+      <AppText variant="pill" color={isOutlined ? "warning" : "surface"} isCompact>
         {mark.number}
       </AppText>
     </View>
@@ -25,6 +27,7 @@ const styles = StyleSheet.create({
     minWidth: 22,
     height: 22,
     borderRadius: 11,
+    borderWidth: 1.5,
     alignItems: "center",
     justifyContent: "center",
   },

@@ -25,7 +25,12 @@ export default function MarkOverlay({ system, marks }: MarkOverlayProps): ReactN
         {lines.length > 0 && (
           <Path d={formatPath(lines.map(drawMotionLine))} fill={colors[color]} />
         )}
-        <NumberBadge center={badgeCenter} number={mark.number} color={color} />
+        <NumberBadge
+          center={badgeCenter}
+          number={mark.number}
+          color={color}
+          isOutlined={mark.tone === "warning"}
+        />
       </G>
     );
   });

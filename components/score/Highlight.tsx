@@ -6,15 +6,25 @@ import { useTheme } from "@/context/ThemeContext";
 import type { Bounds } from "@/music/engraving/glyphs";
 import { toPathUnits } from "@/music/engraving/shapes";
 
-type HighlightProps = { bounds: Bounds; color: ColorName; opacity?: number; cornerRadius?: number };
+const BORDER_WIDTH = 0.18;
+
+type HighlightProps = {
+  bounds: Bounds;
+  color: ColorName;
+  borderColor?: ColorName;
+  opacity?: number;
+  cornerRadius?: number;
+};
 
 /** A rounded rectangle in a system; dimensions are in staff spaces. */
 export default function Highlight({
   bounds,
   color,
+  borderColor,
   opacity = 1,
   cornerRadius = 0.6,
 }: HighlightProps): ReactNode {
+  const { colors } = useTheme();
   return (
     <Rect
       x={toPathUnits(bounds.left)}
@@ -22,7 +32,9 @@ export default function Highlight({
       width={toPathUnits(bounds.right - bounds.left)}
       height={toPathUnits(bounds.bottom - bounds.top)}
       rx={toPathUnits(cornerRadius)}
-      fill={useTheme().colors[color]}
+      stroke={borderColor && colors[borderColor]}
+      strokeWidth={toPathUnits(BORDER_WIDTH)}
+      fill={colors[color]}
       fillOpacity={opacity}
     />
   );

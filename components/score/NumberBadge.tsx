@@ -13,13 +13,20 @@ const FONT_SIZE = 1.3;
 /** Half the height of the digits, as a fraction of the font size. */
 const BASELINE_RATIO = 0.36;
 
-type NumberBadgeProps = { center: Point; number: number; color: ColorName; cornerRadius?: number };
+type NumberBadgeProps = {
+  center: Point;
+  number: number;
+  color: ColorName;
+  isOutlined?: boolean;
+  cornerRadius?: number;
+};
 
 /** A number on a coloured disc in a system; dimensions are in staff spaces. */
 export default function NumberBadge({
   center: { x, y },
   number,
   color,
+  isOutlined,
   cornerRadius = BADGE_RADIUS,
 }: NumberBadgeProps): ReactNode {
   const bounds = {
@@ -30,14 +37,19 @@ export default function NumberBadge({
   };
   return (
     <>
-      <Highlight bounds={bounds} color={color} cornerRadius={cornerRadius} />
+      <Highlight
+        bounds={bounds}
+        color={isOutlined ? "surface" : color}
+        borderColor={color}
+        cornerRadius={cornerRadius}
+      />
       <Text
         x={toPathUnits(x)}
         y={toPathUnits(y + FONT_SIZE * BASELINE_RATIO)}
         textAnchor="middle"
         fontFamily={FONT_FAMILIES.sansSemibold}
         fontSize={toPathUnits(FONT_SIZE)}
-        fill={useTheme().colors.surface}
+        fill={useTheme().colors[isOutlined ? color : "surface"]}
       >
         {String(number)}
       </Text>

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { useScoreLayout } from "@/hooks/useScoreLayout";
 import { findSystemIndex } from "@/music/engraving/scoreLayout";
@@ -41,11 +42,12 @@ export default function SystemList({
   const focusedSystemIndex = focus ? findSystemIndex(systems, focus.measureIndex) : -1;
   const focusedPlan = systems[focusedSystemIndex];
   const focusedStaffIndex = focus?.staffIndex ?? 0;
+  const isAnimated = !useReducedMotion();
   useEffect(() => {
     if (listRef.current && focusedPlan) {
-      revealStaff(listRef.current, focusedSystemIndex, focusedPlan, focusedStaffIndex);
+      revealStaff(listRef.current, focusedSystemIndex, focusedPlan, focusedStaffIndex, isAnimated);
     }
-  }, [focusedSystemIndex, focusedPlan, focusedStaffIndex]);
+  }, [focusedSystemIndex, focusedPlan, focusedStaffIndex, isAnimated]);
 
   return (
     <FlashList

@@ -13,6 +13,7 @@ export function revealStaff(
   systemIndex: number,
   plan: SystemPlan,
   staffIndex: number,
+  isAnimated: boolean,
 ): void {
   const layout = list.getLayout(systemIndex);
   if (!layout) {
@@ -38,6 +39,6 @@ export function revealStaff(
   }
   const offset = Math.min(top, Math.max(viewTop, bottom - viewHeight));
   if (offset !== viewTop) {
-    list.scrollToOffset({ offset, animated: true });
+    list.scrollToOffset({ offset, animated: isAnimated });
   }
 }

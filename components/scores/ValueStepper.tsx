@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import IconButton from "@/components/common/IconButton";
 import { SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 type ValueStepperProps = {
   title: string;
@@ -28,6 +29,14 @@ export default function ValueStepper({
   step = 1,
   onChange,
 }: ValueStepperProps): ReactNode {
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? title : undefined);
+
+  function changeValue(nextValue: number): void {
+    setHasChanged(true);
+    onChange(nextValue);
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -35,9 +44,9 @@ export default function ValueStepper({
         label={decrementLabel}
         variant="outline"
         isDisabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText variant="headline" isCentered>
           {title}
         </AppText>
@@ -50,7 +59,7 @@ export default function ValueStepper({
         label={incrementLabel}
         variant="outline"
         isDisabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </View>
   );

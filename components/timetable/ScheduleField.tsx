@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { type Control, useController, useWatch, type Validate } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import AppText from "@/components/common/AppText";
 import DateTimeField from "@/components/common/DateTimeField";
+import FieldError from "@/components/common/FieldError";
 import { toDayText, toTimeText } from "@/utils/schoolTime";
 import type { SessionFormValues } from "@/utils/sessionForm";
 
@@ -36,11 +36,7 @@ export default function ScheduleField({
         value={parseISO(isTime ? `${day}T${value}` : value)}
         onChange={(date) => onChange(isTime ? toTimeText(date) : toDayText(date))}
       />
-      {error && (
-        <AppText role="alert" variant="footnote" color="danger">
-          {error.message}
-        </AppText>
-      )}
+      <FieldError message={error?.message} />
     </View>
   );
 }

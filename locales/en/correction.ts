@@ -1,6 +1,6 @@
 export const correction = {
   title: "Correction",
-  loadFailed: "This submission could not be loaded",
+  loadFailed: "This submission did not load",
   position: "{{number}} of {{total}}",
   comment: "Comment",
   draftSaved: "Your draft is saved on this phone.",

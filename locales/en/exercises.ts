@@ -53,7 +53,7 @@ export const exercises = {
     incompleteTitle_one: "{{count}} chord is unfinished",
     incompleteTitle_other: "{{count}} chords are unfinished",
     incompleteHint: "Each missing note counts as an error.",
-    correctItems: "{{count}} of {{total}} chords correct",
+    correctItems: "Right notes in {{count}} of {{total}} chords",
   },
   quiz: {
     inProgress: "In progress · {{count}} of {{total}} questions",
@@ -88,6 +88,7 @@ export const exercises = {
   result: {
     attemptNumber: "Attempt {{number}}",
     duration: "{{minutes}} min {{seconds}} s",
+    shortDuration: "{{seconds}} s",
     hear: "Hear it",
     missingNotes: "{{count}} missing notes",
     bars: "Bars {{firstBar}}–{{lastBar}}",

@@ -5,6 +5,7 @@ export const home = {
     evening: "Good evening, {{firstName}}",
   },
   currentGrade: "Current grade",
+  gradeUnavailable: "Not loaded",
   yourTeacher: "Your teacher",
   seeAll: "See all",
   startCorrecting: "Start correcting",

@@ -1,6 +1,6 @@
 export const homework = {
   title: "Homework",
-  loadFailed: "Homework could not be loaded",
+  loadFailed: "Homework did not load",
   offlineHint: "Sending homework needs a connection.",
   instructions: "Instructions",
   tomorrow: "Tomorrow",
@@ -35,6 +35,7 @@ export const homework = {
   },
   work: {
     title: "Your work",
+    draft: "Your draft",
     start: "Start working",
     restart: "Start again",
     newScore: "Write a new score",
@@ -49,7 +50,7 @@ export const homework = {
     editCopy: "Edit a copy",
     copyTitle: "{{title}} (copy)",
     showMore: "Show more bars",
-    scoreFailed: "The score could not be loaded",
+    scoreFailed: "The score did not load",
     unreadable: "This score cannot be shown.",
   },
   submit: {
@@ -104,7 +105,7 @@ export const homework = {
     chosenStudents: "Chosen students",
     classRequired: "Choose a class.",
     studentsRequired: "Choose at least one student.",
-    studentsFailed: "Your students could not be loaded",
+    studentsFailed: "Your students did not load",
     studentCount_one: "{{count}} student",
     studentCount_other: "{{count}} students",
     dueDate: "Due date",

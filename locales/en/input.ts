@@ -14,7 +14,7 @@ export const input = {
   piano: {
     hint: "Play a chord on your piano. Audio stays on this phone.",
     hear: "Hear these notes",
-    correct: "Correct",
+    correct: "Edit",
     confirm: "Use these notes",
     correctTitle: "Correct the notes",
     correctHint: "Tap a key to add or remove its note.",

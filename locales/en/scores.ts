@@ -16,7 +16,7 @@ export const scores = {
   emptyHint: "Write a chorale, a melody or a quartet, or import a MusicXML file.",
   noMatch: "No score has this title",
   noMatchHint: "Check the spelling, or try fewer words.",
-  loadFailed: "Your scores could not be loaded",
+  loadFailed: "Your scores did not load",
   today: "Today, {{time}}",
   actions: "Options for {{title}}",
   rename: "Rename",

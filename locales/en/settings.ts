@@ -25,7 +25,7 @@ export const settings = {
     hint: "You stay signed in on this phone. Your other devices will be signed out.",
     offlineHint: "Reconnect to change your password.",
     current: "Current password",
-    currentRequired: "Enter your current password",
+    currentRequired: "Enter your current password.",
     submit: "Save password",
     changed: "Password changed",
   },

@@ -92,6 +92,7 @@ export const exercises: Translation<typeof en.exercises> = {
   result: {
     attemptNumber: "Essai {{number}}",
     duration: "{{minutes}} min {{seconds}} s",
+    shortDuration: "{{seconds}} s",
     hear: "Écouter",
     missingNotes: "{{count}} notes manquantes",
     bars: "Mesures {{firstBar}} à {{lastBar}}",

@@ -8,6 +8,7 @@ export const home: Translation<typeof en.home> = {
     evening: "Bonsoir, {{firstName}}",
   },
   currentGrade: "Grade actuel",
+  gradeUnavailable: "Non chargé",
   yourTeacher: "Professeur",
   seeAll: "Tout voir",
   startCorrecting: "Corriger",

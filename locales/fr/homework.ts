@@ -38,6 +38,7 @@ export const homework: Translation<typeof en.homework> = {
   },
   work: {
     title: "Votre travail",
+    draft: "Votre brouillon",
     start: "Commencer",
     restart: "Recommencer",
     newScore: "Écrire une partition",

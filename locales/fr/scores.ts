@@ -28,7 +28,7 @@ export const scores: Translation<typeof en.scores> = {
   delete: "Supprimer",
   deleteTitle: "Supprimer « {{title}} » ?",
   deleteHint: "Elle sera définitivement retirée de tous vos appareils.",
-  conflictCopy: "Copie antérieure",
+  conflictCopy: "Antérieure",
   conflictHint:
     "Cette partition a été modifiée sur deux appareils. Voici la version la plus ancienne : gardez-la ou supprimez-la.",
   template: "Modèle",

@@ -28,7 +28,7 @@ export const settings: Translation<typeof en.settings> = {
     hint: "Votre session reste ouverte sur ce téléphone. Vos autres appareils seront déconnectés.",
     offlineHint: "Changer de mot de passe demande une connexion.",
     current: "Mot de passe actuel",
-    currentRequired: "Saisissez votre mot de passe actuel",
+    currentRequired: "Saisissez votre mot de passe actuel.",
     submit: "Enregistrer",
     changed: "Mot de passe modifié",
   },

@@ -1,6 +1,11 @@
+import { expect } from "@playwright/test";
+
 import { I18N_BY_LANGUAGE } from "@/locales/i18n";
 
+import { findAccessibilityProblems } from "./accessibility";
+
 const ANIMATION_DURATION_MS = 500;
+const AUDITED_PROJECTS = ["screenshots-light", "screenshots-dark"];
 /** Chromium's own line for a refused or failed request, which tests cause on purpose. */
 const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
@@ -13,6 +18,7 @@ export class AppPage {
     this.language = locale.slice(0, 2);
     this.t = I18N_BY_LANGUAGE[this.language].t;
     this.screenshotDirectory = testInfo.project.name.replace("-", "/");
+    this.isAudited = AUDITED_PROJECTS.includes(testInfo.project.name);
     page.on("pageerror", (error) => this.consoleProblems.push(error.stack));
     page.on("console", (message) => {
       const isProblem = ["error", "warning"].includes(message.type());
@@ -64,8 +70,16 @@ export class AppPage {
     await this.page.context().setOffline(isOffline);
   }
 
+  /** A problem fails the test without stopping it, so that one run reports every screen. */
+  async checkAccessibility(screenName) {
+    expect.soft(await findAccessibilityProblems(this.page), screenName).toEqual([]);
+  }
+
   async captureScreen(name) {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await this.page.screenshot({ path: `${this.screenshotDirectory}/${name}.png` });
+    if (this.isAudited) {
+      await this.checkAccessibility(name);
+    }
   }
 }

@@ -1,4 +1,7 @@
+import { once } from "node:events";
+
 import { test as base, expect } from "@playwright/test";
+import { WebSocket } from "ws";
 
 import demoAccounts from "@/dev/accounts.json";
 
@@ -10,7 +13,7 @@ export function getDemoAccount(identifier) {
   return demoAccounts.find((account) => account.identifier === identifier);
 }
 
-export async function fetchAccessToken(request, { identifier, password }) {
+async function fetchAccessToken(request, { identifier, password }) {
   const response = await request.post("/auth/login", { data: { identifier, password } });
   return (await response.json()).accessToken;
 }
@@ -49,6 +52,24 @@ export const test = base.extend({
       const headers = { Authorization: `Bearer ${await fetchAccessToken(request, account)}` };
       const response = await request.fetch(url, { method, data, headers, failOnStatusCode: true });
       return response.status() === 204 ? undefined : response.json();
+    });
+  },
+
+  /** Returns a function by which three classmates report the first student's last message. */
+  reportLastMessage: async ({ baseURL, request, callApi, classroom }, provide) => {
+    const [author, ...reporters] = classroom.students;
+    const fetchMessage = async () => (await callApi(author, "GET", "/threads"))[0]?.lastMessage;
+    await provide(async () => {
+      await expect.poll(fetchMessage).toBeTruthy();
+      const messageId = (await fetchMessage()).id;
+      for (const reporter of reporters) {
+        const token = await fetchAccessToken(request, reporter);
+        const socket = new WebSocket(`${baseURL}/ws?token=${token}`);
+        await once(socket, "open");
+        socket.send(JSON.stringify({ type: "report", messageId }));
+        await once(socket, "message");
+        socket.close();
+      }
     });
   },
 });

@@ -1,3 +1,4 @@
+import { openDiscussions, sendMessage, startThread } from "../browser/chatActions";
 import { ConsolePage } from "../browser/consolePage";
 import { test } from "../browser/fixtures";
 
@@ -33,7 +34,12 @@ test.beforeEach(async ({ page, locale }) => {
   }
 });
 
-test("console pages", async ({ app, page }) => {
+test("console pages", async ({ app, page, student, reportLastMessage }) => {
+  await openDiscussions(app, student);
+  await startThread(app, "Rehearsal");
+  await sendMessage(app, "Concert tickets for sale, write to me.");
+  await reportLastMessage();
+
   await page.goto("/admin");
   await app.captureScreen("console-sign-in");
   await new ConsolePage(page).signIn();

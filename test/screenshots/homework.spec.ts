@@ -81,3 +81,26 @@ test("faultless submission", async ({ app, classroom, student, homeworkId, callA
   await app.pressButton("correction:return");
   await app.captureScreen("correction-returned");
 });
+
+test("submitted work", async ({ app, student, homeworkId, callApi }) => {
+  await callApi(student, "POST", "/submissions", { homeworkId, content: CORRECT_XML });
+  await openHomeworkTab(app, student);
+  await app.pressRow("Cadences");
+  await app.captureScreen("homework-submitted");
+});
+
+test("assignment with a file", async ({ app, page, classroom }) => {
+  await openHomeworkTab(app, classroom.teacher);
+  await app.pressButton("homework:assign.title");
+  await app.fillField("homework:assign.titleField", "The interrupted cadence");
+  await app.fillField("homework:instructions", "Write the three upper voices over this bass.");
+  const heldRoute = new Promise((resolve) => void page.route("**/files", resolve));
+  await app.pressButton("homework:work.attach");
+  await chooseFile(app, "homework:files.chooseAny", "Bass.pdf");
+  await app.captureScreen("assign-uploading");
+
+  await (await heldRoute).continue();
+  await app.getText("Bass.pdf").waitFor();
+  await app.pressButton("homework:assign.send");
+  await app.captureScreen("assign-sent");
+});

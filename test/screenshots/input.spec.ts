@@ -2,6 +2,7 @@ import { synthesizePiano, synthesizeVoice } from "../audio/tones";
 import { openExercise } from "../browser/exerciseActions";
 import { expect } from "../browser/fixtures";
 import { createMicrophoneTest, denyMicrophone, openPitchCheck } from "../browser/microphone";
+import { createScoreFromTemplate } from "../browser/scoreActions";
 
 const SUNG_MELODY = [null, 67.04, 68.92, 70.66, 72.12, 74.09, 71.38, 72.2, 69, 67];
 const voiceTest = createMicrophoneTest(() => synthesizeVoice(SUNG_MELODY, { noteSec: 2.5 }));
@@ -60,4 +61,25 @@ pianoTest("runner input modes", async ({ app, page, student }) => {
   await app.captureScreen("runner-midi");
   await page.evaluate(() => window.midiKeyboard.setPlugged(false));
   await app.captureScreen("runner-midi-disconnected");
+});
+
+voiceTest("editor input modes", async ({ app, student }) => {
+  await app.signIn(student);
+  await createScoreFromTemplate(app, "Melody");
+  await app.getControl("radio", "input:modes.voice").click();
+  await app.getText("+4").waitFor();
+  await app.captureScreen("editor-voice");
+  await app.getControl("radio", "input:midi.connect").click();
+  await app.captureScreen("editor-midi-absent");
+});
+
+voiceTest("microphone permission request", async ({ app, page, student }) => {
+  // The system's dialog is still open: the permission is undecided and the request is pending.
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: "prompt" });
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => undefined);
+  });
+  await app.signIn(student);
+  await openPitchCheck(app);
+  await app.captureScreen("pitch-check-permission-request");
 });

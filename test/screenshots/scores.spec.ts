@@ -34,7 +34,7 @@ test("scores and editor @wide", async ({ app, page }) => {
   await app.pressButton("editor:play");
   await app.captureScreen("editor-playing");
   await app.getControl("radio", "input:modes.voice").click();
-  await app.captureScreen("editor-voice");
+  await app.captureScreen("editor-microphone-denied");
 });
 
 test("editor sheets", async ({ app, student }) => {
@@ -50,6 +50,7 @@ test("editor sheets", async ({ app, student }) => {
     await app.getControl("radio", `notation:voices.${voice}`).click();
     await pressPianoKeys(app, pitches);
   }
+  await app.captureScreen("editor-saving");
   await app.pressButton("editor:sheets.menu");
   await app.captureScreen("editor-menu");
   await app.pressButton("editor:check.title");

@@ -3,7 +3,6 @@ import { expect, getDemoAccount, test } from "../browser/fixtures";
 test("school and settings", async ({ app, page }) => {
   await app.signIn(getDemoAccount("lea.moreau"));
   await app.openTab("school");
-  await app.captureScreen("school");
 
   await app.pressRow(app.t("settings:title"));
   await app.captureScreen("settings");

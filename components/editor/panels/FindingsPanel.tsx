@@ -7,13 +7,14 @@ import InlineNotice from "@/components/common/InlineNotice";
 import RuleCard from "@/components/harmony/RuleCard";
 import { SPACING } from "@/constants/theme";
 import { useScoreLabels } from "@/hooks/editor/useScoreLabels";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { placeCaret } from "@/music/editing/editorState";
 import type { HarmonyFinding } from "@/music/harmony/scoreCheck";
 
+import NotesKey from "./NotesKey";
 import { createFindingMark } from "../canvas/FindingMarks";
 import PanelKey from "../PanelKey";
 import type { PanelProps } from "../types";
-import NotesKey from "./NotesKey";
 
 type FindingsPanelProps = PanelProps & {
   /** Undefined if the score is not in four parts. */
@@ -26,13 +27,16 @@ export default function FindingsPanel({
   findings,
   onSelectPanel,
 }: FindingsPanelProps): ReactNode {
-  const { t } = useTranslation("editor");
+  const { t } = useTranslation(["editor", "harmony"]);
   const { state, applyEdit } = editor;
   const { formatTime } = useScoreLabels(state.score);
   const [requestedIndex, setRequestedIndex] = useState(0);
   const count = findings?.length ?? 0;
   const index = Math.min(requestedIndex, count - 1);
   const finding = findings?.[index];
+  useAnnouncement(
+    finding && `${t(`harmony:rules.${finding.violation.rule}.title`)}, ${formatTime(finding.time)}`,
+  );
 
   useEffect(() => {
     const position = finding?.positions.at(-1);

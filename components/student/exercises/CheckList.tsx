@@ -29,5 +29,5 @@ export default function CheckList({ labels }: CheckListProps): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", columnGap: 0 },
   item: { width: "50%", flexDirection: "row", alignItems: "center", gap: 6 },
-  label: { flex: 1 },
+  label: { flex: 1, marginRight: 6 },
 });

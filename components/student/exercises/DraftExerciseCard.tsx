@@ -33,7 +33,7 @@ export default function DraftExerciseCard({
   return (
     <CardList>
       <View style={styles.body}>
-        <ExerciseHeading exercise={exercise} summary={summary} />
+        <ExerciseHeading exercise={exercise} summary={summary} hasDraft />
         <ExercisePreview exercise={exercise} seed={draft.seed} height={100} staffSpace={7.5} />
       </View>
       <View style={styles.footer}>

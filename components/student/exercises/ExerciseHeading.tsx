@@ -12,10 +12,18 @@ import type { AttemptSummary, Exercise } from "@/types/resources";
 
 const LEVELS = [1, 2, 3, 4, 5];
 
-type ExerciseHeadingProps = { exercise: Exercise; summary: AttemptSummary | undefined };
+type ExerciseHeadingProps = {
+  exercise: Exercise;
+  summary: AttemptSummary | undefined;
+  hasDraft?: boolean;
+};
 
 /** The title, level, attempt count and best score of an exercise card. */
-export default function ExerciseHeading({ exercise, summary }: ExerciseHeadingProps): ReactNode {
+export default function ExerciseHeading({
+  exercise,
+  summary,
+  hasDraft,
+}: ExerciseHeadingProps): ReactNode {
   const { t } = useTranslation("exercises");
   const { language } = useLocale();
   const { colors } = useTheme();
@@ -44,7 +52,7 @@ export default function ExerciseHeading({ exercise, summary }: ExerciseHeadingPr
       {summary ? (
         <ScoreRing score={summary.bestScore} label={t("bestScore", { score: summary.bestScore })} />
       ) : (
-        <StatusPill label={t("new")} tone="info" />
+        !hasDraft && <StatusPill label={t("new")} tone="info" />
       )}
     </View>
   );

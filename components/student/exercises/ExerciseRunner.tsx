@@ -1,7 +1,7 @@
-import { useKeepAwake } from "expo-keep-awake";
 import type { ReactNode } from "react";
 
 import { useExerciseAttempt } from "@/hooks/exercises/useExerciseAttempt";
+import { useScreenAwake } from "@/hooks/useScreenAwake";
 import type { RootStackParams } from "@/types/navigation";
 import type { Exercise } from "@/types/resources";
 
@@ -19,7 +19,7 @@ export default function ExerciseRunner({
   onSubmitted,
   onClose,
 }: ExerciseRunnerProps): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   const { initialState, saveDraft, submitAnswer } = useExerciseAttempt(exercise);
   const runnerProps = {
     exercise,

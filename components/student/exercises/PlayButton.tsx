@@ -24,11 +24,11 @@ export default function PlayButton({
   const { t } = useTranslation("exercises");
   const icon = player.isPlaying ? "stop" : "volume-medium";
   const onPress = player.isPlaying ? player.stopPlayback : onPlay;
+  const name = player.isPlaying ? t("stop") : label;
   if (isIconOnly) {
-    const name = player.isPlaying ? t("stop") : label;
     return <IconButton label={name} icon={icon} variant="tonal" onPress={onPress} />;
   }
   return (
-    <Button label={label} icon={icon} variant="tonal" isCompact style={style} onPress={onPress} />
+    <Button label={name} icon={icon} variant="tonal" isCompact style={style} onPress={onPress} />
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/common/AppText";
 import ScoreRing from "@/components/common/ScoreRing";
 import { SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 type ResultSummaryProps = {
   score: number;
@@ -22,12 +23,16 @@ export default function ResultSummary({
   children,
 }: ResultSummaryProps): ReactNode {
   const { t } = useTranslation("exercises");
+  const scoreLabel = t("result.score", { score });
+  const title = t("result.errors", { count: errorCount });
+  useAnnouncement(`${scoreLabel}. ${title}`);
+
   return (
     <View style={styles.summary}>
-      <ScoreRing score={score} label={t("result.score", { score })} size="large" />
+      <ScoreRing score={score} label={scoreLabel} size="large" />
       <View style={styles.text}>
         <AppText role="heading" variant="title2">
-          {t("result.errors", { count: errorCount })}
+          {title}
         </AppText>
         <AppText variant="footnote" color="textSecondary">
           {detail}

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import AppBar from "@/components/common/AppBar";
 import Button from "@/components/common/Button";
 import ConfirmDialog from "@/components/common/ConfirmDialog";
+import { createStyleHook } from "@/context/ThemeContext";
 import { useRunnerLayout } from "@/hooks/exercises/useRunnerLayout";
 import { useLocale } from "@/hooks/useLocale";
 import type { GradedAttempt } from "@/music/exercises/regradeAttempt";
@@ -44,6 +45,7 @@ export default function RunnerFrame({
   onClose,
 }: RunnerFrameProps): ReactNode {
   const { t } = useTranslation("exercises");
+  const styles = useStyles();
   const { language } = useLocale();
   const { isSideBySide } = useRunnerLayout();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -74,7 +76,7 @@ export default function RunnerFrame({
         <View style={styles.filled}>{children}</View>
         <ScrollView
           alwaysBounceVertical={false}
-          style={isSideBySide ? styles.filled : styles.lowerPanel}
+          style={isSideBySide ? styles.sidePanel : styles.lowerPanel}
           contentContainerStyle={styles.panelContent}
         >
           {panel}
@@ -92,9 +94,12 @@ export default function RunnerFrame({
   );
 }
 
-const styles = StyleSheet.create({
-  filled: { flex: 1 },
-  row: { flexDirection: "row" },
-  lowerPanel: { flexGrow: 0, maxHeight: "68%" },
-  panelContent: { flexGrow: 1, justifyContent: "flex-end" },
-});
+const useStyles = createStyleHook(({ colors }) =>
+  StyleSheet.create({
+    filled: { flex: 1 },
+    row: { flexDirection: "row" },
+    sidePanel: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border },
+    lowerPanel: { borderTopWidth: 1, borderTopColor: colors.border, flexGrow: 0, maxHeight: "68%" },
+    panelContent: { flexGrow: 1, justifyContent: "flex-end" },
+  }),
+);

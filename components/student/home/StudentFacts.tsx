@@ -13,10 +13,10 @@ import type { Progress } from "@/types/resources";
 import GradeRing from "./GradeRing";
 import HeroFact from "./HeroFact";
 
-type StudentFactsProps = { progress: Progress | undefined };
+type StudentFactsProps = { progress: Progress | undefined; isLoading: boolean };
 
 /** The student's grade and teacher, in Home's hero. */
-export default function StudentFacts({ progress }: StudentFactsProps): ReactNode {
+export default function StudentFacts({ progress, isLoading }: StudentFactsProps): ReactNode {
   const { t } = useTranslation(["home", "progress"]);
   const styles = useStyles();
   const openSchoolScreen = useOpenSchoolScreen();
@@ -25,11 +25,12 @@ export default function StudentFacts({ progress }: StudentFactsProps): ReactNode
   const gradeText = grade
     ? `${grade} ${t("progress:outOf", { total: GRADES.length })}`
     : t("progress:notRankedShort");
+  const placeholder = isLoading ? "…" : t("gradeUnavailable");
   return (
     <>
       <HeroFact
         label={t("currentGrade")}
-        value={progress ? gradeText : "…"}
+        value={progress ? gradeText : placeholder}
         leading={<GradeRing grade={grade} />}
         onPress={() => openSchoolScreen({ screen: "Progress" })}
       />

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import AppText from "@/components/common/AppText";
 import Card from "@/components/common/Card";
@@ -22,14 +23,16 @@ export default function NoteResults({
 }: NoteResultsProps): ReactNode {
   const { t } = useTranslation("pitchCheck");
   const { noteNaming } = useLocale();
+  const isAnimated = !useReducedMotion();
   const listRef = useRef<FlatList>(null);
   useEffect(() => {
     if (currentIndex >= 0) {
       listRef.current?.scrollToOffset({
         offset: Math.max(0, currentIndex - VISIBLE_PREVIOUS_COUNT) * TILE_STRIDE,
+        animated: isAnimated,
       });
     }
-  }, [currentIndex]);
+  }, [currentIndex, isAnimated]);
 
   const missed = notes.findLast((note) => !isInTune(note.centsOffset ?? 0));
   const hint = missed?.centsOffset

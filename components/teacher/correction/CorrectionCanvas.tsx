@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import {
   type AnnotationLayer,
   useLayerDecorations,
 } from "@/components/homework/annotations/annotationLayer";
 import ScoreView from "@/components/score/ScoreView";
+import { MAX_CONTENT_WIDTH } from "@/constants/theme";
 import { createCircle, findAnnotationAt } from "@/music/annotations/geometry";
 import type {
   CircleAnnotation,
@@ -20,7 +22,8 @@ import PenSurface from "./PenSurface";
 import RemarkDialog from "./RemarkDialog";
 import type { CorrectionTool } from "./ToolBar";
 
-const STAFF_SPACE = 8;
+const PHONE_STAFF_SPACE = 8;
+const TABLET_STAFF_SPACE = 13;
 const EMPTY_LAYER: AnnotationLayer = { marks: [], annotations: [] };
 
 type CorrectionCanvasProps = {
@@ -43,6 +46,8 @@ export default function CorrectionCanvas({
   onChange,
 }: CorrectionCanvasProps): ReactNode {
   const { annotations } = layer;
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MAX_CONTENT_WIDTH;
   const [editedComment, setEditedComment] = useState<CommentAnnotation>();
   const decorations = useLayerDecorations(tool === "original" ? EMPTY_LAYER : layer, cursor);
   const omitAnnotation = (omitted: ManualAnnotation | undefined): ManualAnnotation[] =>
@@ -86,7 +91,7 @@ export default function CorrectionCanvas({
       <ScoreView
         {...decorations}
         score={score}
-        staffSpace={STAFF_SPACE}
+        staffSpace={isTablet ? TABLET_STAFF_SPACE : PHONE_STAFF_SPACE}
         focus={cursor ? { measureIndex: cursor.measureIndex, staffIndex: 0 } : focus}
         renderControls={(system, pointsPerSpace) =>
           tool === "pen" && (

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import Card from "@/components/common/Card";
+import FieldError from "@/components/common/FieldError";
 import IconButton from "@/components/common/IconButton";
 import { MIN_TARGET_SIZE, RADII, SPACING } from "@/constants/theme";
 import { COMPACT_MAX_FONT_SCALE, FONT_FAMILIES } from "@/constants/typography";
@@ -70,11 +71,7 @@ export default function MarkStepper({
           onPress={() => stepMark(MARK_STEP)}
         />
       </View>
-      {hasError && (
-        <AppText role="alert" variant="footnote" color="danger">
-          {t("mark.invalid")}
-        </AppText>
-      )}
+      {hasError && <FieldError message={t("mark.invalid")} />}
     </Card>
   );
 }

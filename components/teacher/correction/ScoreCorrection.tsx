@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import ScrollContent from "@/components/common/ScrollContent";
 import { createStyleHook } from "@/context/ThemeContext";
 import type { Correction } from "@/hooks/homework/useCorrection";
+import { useIsViewportShort } from "@/hooks/useIsViewportShort";
 import { findEvent } from "@/music/score/events";
 import type { Score, ScoreTime } from "@/music/score/model";
 
@@ -29,6 +30,7 @@ export default function ScoreCorrection({
 }: ScoreCorrectionProps): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const isViewportShort = useIsViewportShort();
   const [tool, setTool] = useState<CorrectionTool>("scroll");
   const [selectedNumber, setSelectedNumber] = useState<number>();
   const { findings, updateDraft } = correction;
@@ -50,7 +52,7 @@ export default function ScoreCorrection({
         />
       </View>
       <View style={width > height ? styles.container : styles.panel}>
-        <ToolBar tool={tool} onSelect={setTool} />
+        {!isViewportShort && <ToolBar tool={tool} onSelect={setTool} />}
         <ScrollContent>
           <RemarkList
             score={score}

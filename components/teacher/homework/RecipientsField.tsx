@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import CardList from "@/components/common/CardList";
+import FieldError from "@/components/common/FieldError";
 import Icon from "@/components/common/Icon";
 import ListRow from "@/components/common/ListRow";
 import QueryView from "@/components/common/QueryView";
@@ -99,11 +100,7 @@ export default function RecipientsField({ control }: RecipientsFieldProps): Reac
         value={audience.value}
         onChange={audience.onChange}
       />
-      {error && (
-        <AppText role="alert" variant="footnote" color="danger">
-          {error.message}
-        </AppText>
-      )}
+      <FieldError message={error?.message} />
       {isForWholeClass ? (
         <CardList>{classes.map(renderClass)}</CardList>
       ) : (

@@ -42,7 +42,11 @@ export default function EntryPanel({ entry, inputModes }: EntryPanelProps): Reac
         />
         <InputModeSwitch input={{ ...input, setMode: selectMode }} />
       </KeyRow>
-      <KeyRow>
+      <KeyRow
+        pinnedKey={
+          <PanelKey label={t("delete")} symbol="backspace-outline" onPress={entry.deleteNote} />
+        }
+      >
         {input.isMicrophoneMode ? (
           <>
             <PanelKey
@@ -97,7 +101,6 @@ export default function EntryPanel({ entry, inputModes }: EntryPanelProps): Reac
           symbol="arrow-forward"
           onPress={() => entry.moveCaret({ position: caret.position + 1 })}
         />
-        <PanelKey label={t("delete")} symbol="backspace-outline" onPress={entry.deleteNote} />
       </KeyRow>
       <NoteInputSurface
         input={input}
