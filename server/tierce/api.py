@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from fastapi import APIRouter, FastAPI
+from fastapi import FastAPI
 from pydantic.json_schema import models_json_schema
 
 from tierce.auth.router import router as auth_router
@@ -22,26 +22,33 @@ from tierce.students.router import router as students_router
 from tierce.timetable.router import router as timetable_router
 from tierce.users.router import router as users_router
 
-api_router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
-api_router.include_router(auth_router)
-api_router.include_router(book_router)
-api_router.include_router(chat_router)
-api_router.include_router(chat_socket_router)
-api_router.include_router(diagnostics_router)
-api_router.include_router(exercises_router)
-api_router.include_router(files_router)
-api_router.include_router(health_router)
-api_router.include_router(homework_router)
-api_router.include_router(progress_router)
-api_router.include_router(scores_router)
-api_router.include_router(students_router)
-api_router.include_router(timetable_router)
-api_router.include_router(users_router)
+ROUTERS = [
+    auth_router,
+    book_router,
+    chat_router,
+    chat_socket_router,
+    diagnostics_router,
+    exercises_router,
+    files_router,
+    health_router,
+    homework_router,
+    progress_router,
+    scores_router,
+    students_router,
+    timetable_router,
+    users_router,
+]
+
+
+def include_api_routers(app: FastAPI) -> None:
+    # Without a parent router, because FastAPI matches a request again at each level of nesting.
+    for router in ROUTERS:
+        app.include_router(router, responses={"4XX": {"model": ErrorResponse}})
 
 
 def build_openapi_document() -> dict[str, Any]:
     app = FastAPI(title="Tierce", version="1", generate_unique_id_function=lambda route: route.name)
-    app.include_router(api_router)
+    include_api_routers(app)
     document = app.openapi()
     # OpenAPI does not describe WebSocket routes, so the frames are added as plain schemas.
     _, frame_schemas = models_json_schema(

@@ -1,5 +1,6 @@
 """Engine and session factories."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -13,6 +14,7 @@ from sqlalchemy.ext.asyncio import (
 )
 
 POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 30
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -22,6 +24,7 @@ def create_database_engine(database_url: str | URL) -> AsyncEngine:
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=POOL_SIZE,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Statement parameters contain password hashes and user text; keep them out of logs.
         hide_parameters=True,
     )
@@ -36,12 +39,23 @@ def _replace_closed_connection(connection: AdaptedConnection, *_: object) -> Non
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
-    return async_sessionmaker(engine, expire_on_commit=False)
+    return async_sessionmaker(
+        engine, expire_on_commit=False, info={"checkout_lock": asyncio.Lock()}
+    )
 
 
 def create_read_session_factory(engine: AsyncEngine) -> SessionFactory:
     """Its sessions omit BEGIN and COMMIT, which change no result of a READ COMMITTED read."""
     return create_session_factory(engine.execution_options(isolation_level="AUTOCOMMIT"))
+
+
+async def acquire_connection_in_order(session: AsyncSession) -> None:
+    """Give `session` its connection after those that asked earlier.
+
+    The pool alone lets a new caller overtake waiting ones, which starves them under load.
+    """
+    async with asyncio.timeout(POOL_TIMEOUT_SECONDS), session.info["checkout_lock"]:
+        await session.connection()
 
 
 @asynccontextmanager

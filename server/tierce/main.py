@@ -7,7 +7,7 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from tierce.admin.app import mount_console
-from tierce.api import api_router
+from tierce.api import include_api_routers
 from tierce.chat.hub import ChatHub
 from tierce.config import NO_TELEMETRY, Settings, SmtpSettings
 from tierce.database import (
@@ -51,7 +51,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.state.read_session_factory = create_read_session_factory(engine)
     app.state.scheduler = scheduler
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
-    app.include_router(api_router)
+    include_api_routers(app)
     register_error_handlers(app)
     mount_console(app, settings)
     return app

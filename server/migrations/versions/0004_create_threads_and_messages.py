@@ -89,3 +89,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("message_id", "reporter_id", name=op.f("pk_message_reports")),
     )
+    op.create_index(
+        op.f("ix_messages_report_count"),
+        "messages",
+        ["report_count"],
+        postgresql_where="report_count > 0 OR state = 'hidden'",
+    )

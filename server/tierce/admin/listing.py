@@ -6,10 +6,11 @@ from typing import Annotated, Any
 
 from fastapi import Query
 from pydantic import BaseModel, Field
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, literal_column
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal_column
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.schemas import StorableText
+from tierce.sql_expressions import AnySelect
 
 PAGE_SIZE = 50
 COMBINING_MARKS_PATTERN = "[\u0300-\u036f]"
@@ -32,7 +33,7 @@ class Listing:
 
 async def load_listing(
     session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     parameters: ListParameters,
     searched_columns: Sequence[SQLColumnExpression[Any]],
 ) -> Listing:

@@ -9,6 +9,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tierce.auth.service import get_active_session_user
 from tierce.auth.tokens import decode_access_token
+from tierce.database import acquire_connection_in_order
 from tierce.dependencies import AppSettings, DatabaseSession
 from tierce.errors import AuthenticationError, ErrorCode, ForbiddenError
 from tierce.models import Role, User
@@ -27,7 +28,9 @@ async def get_device_session_id(settings: AppSettings, bearer: BearerCredentials
 async def get_current_user(
     session: DatabaseSession, settings: AppSettings, bearer: BearerCredentials
 ) -> User:
-    return await get_active_session_user(session, await get_device_session_id(settings, bearer))
+    device_session_id = await get_device_session_id(settings, bearer)
+    await acquire_connection_in_order(session)
+    return await get_active_session_user(session, device_session_id)
 
 
 CurrentDeviceSessionId = Annotated[UUID, Depends(get_device_session_id)]

@@ -1,13 +1,12 @@
 """What phones see of a message."""
 
-from typing import Any
-
-from sqlalchemy import Select, case, select
+from sqlalchemy import case, select
 
 from tierce.models import Message, MessageState, Role, User
+from tierce.sql_expressions import AnySelect
 
 
-def select_message_responses() -> Select[*tuple[Any, ...]]:
+def select_message_responses() -> AnySelect:
     """The fields of `MessageResponse`. The author's are NULL once they have been erased."""
     return select(
         Message.id,

@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, and_, bindparam, func, select
@@ -9,6 +8,7 @@ from tierce.chat.message_views import select_message_responses
 from tierce.chat.schemas import MessageResponse, ThreadCreate, ThreadResponse
 from tierce.errors import ConflictError, ErrorCode
 from tierce.models import Message, Thread, ThreadRead, User
+from tierce.sql_expressions import AnySelect
 from tierce.users.viewer_query import Viewer, ViewerQuery
 from tierce.users.visibility import check_class_membership, select_visible_class_ids
 
@@ -30,7 +30,7 @@ async def find_thread(session: AsyncSession, viewer: User, thread_id: UUID) -> T
 
 
 @ViewerQuery
-def _select_thread_summaries(viewer: Viewer) -> Select[*tuple[Any, ...]]:
+def _select_thread_summaries(viewer: Viewer) -> AnySelect:
     """Each thread with `unread_count` and the columns of its last message."""
     read_sequence = func.greatest(ThreadRead.sequence, Thread.message_count - MAX_UNREAD_COUNT)
     unread_count = select(func.count()).where(

@@ -2,9 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import Result, Select, and_, bindparam, func, select
+from sqlalchemy import Select, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from tierce.homework.schemas import (
     HomeworkCounts,
@@ -12,16 +11,15 @@ from tierce.homework.schemas import (
     RecipientResponse,
     SubmissionSummaryResponse,
 )
+from tierce.homework.views import select_homework_responses, select_submission_summaries
 from tierce.homework.visibility import (
     RECIPIENTS,
     is_managed_by,
     is_visible_recipient,
     select_recipient_states,
-    select_visible_homework,
-    select_visible_submissions,
 )
 from tierce.models import Homework, HomeworkDraft, Submission, User
-from tierce.sql_expressions import is_in_subquery
+from tierce.sql_expressions import AnySelect, is_in_subquery
 from tierce.users.schemas import PersonResponse
 from tierce.users.viewer_query import Viewer, ViewerQuery
 
@@ -29,29 +27,14 @@ MAX_HOMEWORK_COUNT = 200
 MAX_SUBMISSION_COUNT = 500
 EMPTY_COUNTS = HomeworkCounts(student_count=0, submitted_count=0, corrected_count=0)
 
-SUBMISSION_SUMMARY_OPTIONS = (
-    joinedload(Submission.homework, innerjoin=True).load_only(Homework.title),
-    joinedload(Submission.student, innerjoin=True).load_only(User.first_name, User.last_name),
-    joinedload(Submission.corrector).load_only(User.first_name, User.last_name),
-    joinedload(Submission.file),
-    joinedload(Submission.annotated_file),
-)
-HOMEWORK_OPTIONS = (
-    joinedload(Homework.teacher).load_only(User.first_name, User.last_name),
-    joinedload(Homework.school_class),
-    joinedload(Homework.attachment),
-)
-
 
 async def list_student_homework(session: AsyncSession, student: User) -> list[HomeworkResponse]:
     submissions = await list_student_submissions(session, student, student.id)
     submissions_by_homework_id = {item.homework_id: item for item in submissions}
-    responses = []
-    for homework, draft_score_id in await _select_received_homework.execute(session, student):
-        response = HomeworkResponse.model_validate(homework)
-        response.draft_score_id = draft_score_id
-        response.submission = submissions_by_homework_id.get(homework.id)
-        responses.append(response)
+    result = await _select_received_homework.execute(session, student)
+    responses = HomeworkResponse.validate_rows(result)
+    for response in responses:
+        response.submission = submissions_by_homework_id.get(response.id)
     return responses
 
 
@@ -61,7 +44,7 @@ async def list_teacher_homework(session: AsyncSession, teacher: User) -> list[Ho
         row["homework_id"]: HomeworkCounts.model_validate(row) for row in rows.mappings()
     }
     result = await _select_managed_homework.execute(session, teacher)
-    responses = [HomeworkResponse.model_validate(homework) for homework in result.scalars()]
+    responses = HomeworkResponse.validate_rows(result)
     for response in responses:
         response.counts = counts_by_homework_id.get(response.id, EMPTY_COUNTS)
     return responses
@@ -73,7 +56,9 @@ async def list_recipients(
     """The teacher's students who received the homework, by name."""
     students = await _select_recipients.execute(session, teacher, homework_id=homework_id)
     result = await _select_homework_submissions.execute(session, teacher, homework_id=homework_id)
-    submissions = {item.student.id: item for item in _build_summaries(result)}
+    submissions = {
+        item.student.id: item for item in SubmissionSummaryResponse.validate_rows(result)
+    }
     return [
         RecipientResponse(student=student, submission=submissions.get(student.id))
         for student in PersonResponse.validate_rows(students)
@@ -84,42 +69,38 @@ async def list_student_submissions(
     session: AsyncSession, viewer: User, student_id: UUID
 ) -> list[SubmissionSummaryResponse]:
     result = await _select_student_submissions.execute(session, viewer, student_id=student_id)
-    return _build_summaries(result)
+    return SubmissionSummaryResponse.validate_rows(result)
 
 
 async def list_pending_submissions(
     session: AsyncSession, teacher: User
 ) -> list[SubmissionSummaryResponse]:
-    return _build_summaries(await _select_pending_submissions.execute(session, teacher))
+    result = await _select_pending_submissions.execute(session, teacher)
+    return SubmissionSummaryResponse.validate_rows(result)
 
 
-def _build_summaries(result: Result[Submission]) -> list[SubmissionSummaryResponse]:
-    return [SubmissionSummaryResponse.model_validate(row) for row in result.scalars()]
-
-
-def _select_latest_homework(viewer: Viewer) -> Select[Homework]:
+def _select_latest_homework(viewer: Viewer) -> AnySelect:
     return (
-        select_visible_homework(viewer)
-        .options(*HOMEWORK_OPTIONS)
+        select_homework_responses(viewer)
         .order_by(Homework.due_at.desc(), Homework.id)
         .limit(MAX_HOMEWORK_COUNT)
     )
 
 
 @ViewerQuery
-def _select_received_homework(student: Viewer) -> Select[Homework, UUID]:
+def _select_received_homework(student: Viewer) -> AnySelect:
     is_own_draft = and_(
         HomeworkDraft.homework_id == Homework.id, HomeworkDraft.student_id == student.id
     )
     return (
         _select_latest_homework(student)
         .outerjoin(HomeworkDraft, is_own_draft)
-        .add_columns(HomeworkDraft.score_id)
+        .add_columns(HomeworkDraft.score_id.label("draft_score_id"))
     )
 
 
 @ViewerQuery
-def _select_managed_homework(teacher: Viewer) -> Select[Homework]:
+def _select_managed_homework(teacher: Viewer) -> AnySelect:
     return _select_latest_homework(teacher).where(is_managed_by(teacher))
 
 
@@ -146,31 +127,25 @@ def _select_recipients(teacher: Viewer) -> Select[UUID, str]:
     )
 
 
-def _select_summaries(viewer: Viewer) -> Select[Submission]:
-    submissions = select_visible_submissions(viewer).options(*SUBMISSION_SUMMARY_OPTIONS)
-    return submissions.limit(MAX_SUBMISSION_COUNT)
+def _select_summaries(viewer: Viewer) -> AnySelect:
+    return select_submission_summaries(viewer).limit(MAX_SUBMISSION_COUNT)
 
 
 @ViewerQuery
-def _select_homework_submissions(teacher: Viewer) -> Select[Submission]:
+def _select_homework_submissions(teacher: Viewer) -> AnySelect:
     return _select_summaries(teacher).where(Submission.homework_id == bindparam("homework_id"))
 
 
 @ViewerQuery
-def _select_student_submissions(viewer: Viewer) -> Select[Submission]:
+def _select_student_submissions(viewer: Viewer) -> AnySelect:
     submissions = _select_summaries(viewer).where(Submission.student_id == bindparam("student_id"))
     return submissions.order_by(Submission.submitted_at.desc())
 
 
 @ViewerQuery
-def _select_pending_submissions(teacher: Viewer) -> Select[Submission]:
-    is_managed = (
-        select(is_managed_by(teacher))
-        .where(Homework.id == Submission.homework_id)
-        .correlate(Submission)
-    )
+def _select_pending_submissions(teacher: Viewer) -> AnySelect:
     return (
         _select_summaries(teacher)
-        .where(Submission.corrected_at.is_(None), is_managed.scalar_subquery())
+        .where(Submission.corrected_at.is_(None), is_managed_by(teacher))
         .order_by(Submission.submitted_at)
     )

@@ -91,8 +91,7 @@ async def list_pending_submissions(
 async def get_submission(
     submission_id: UUID, session: DatabaseSession, user: CurrentUser
 ) -> SubmissionResponse:
-    submission = await submissions.get_submission(session, user, submission_id)
-    return SubmissionResponse.model_validate(submission)
+    return await submissions.get_submission(session, user, submission_id)
 
 
 @upload_router.post("/submissions", status_code=HTTPStatus.CREATED)
@@ -101,8 +100,7 @@ async def submit_homework(
 ) -> SubmissionSummaryResponse:
     """Replaces the caller's earlier submission, unless that one is corrected."""
     submission_id = await submissions.submit_homework(session, student, body)
-    submission = await submissions.get_submission(session, student, submission_id)
-    return SubmissionSummaryResponse.model_validate(submission)
+    return await submissions.get_submission(session, student, submission_id)
 
 
 @upload_router.put("/submissions/{submission_id}/correction", status_code=HTTPStatus.NO_CONTENT)

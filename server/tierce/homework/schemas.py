@@ -1,18 +1,18 @@
 from datetime import datetime
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
 from tierce.files.schemas import StoredFileResponse
 from tierce.homework.annotations import Annotation
-from tierce.models.homework import SubmissionStatus
 from tierce.schemas import ApiModel, NonNegativeInt32, ShortText, StorableText, Timestamp
 from tierce.scores.schemas import MusicXml
 from tierce.users.schemas import ClassResponse, PersonResponse
 
 MAX_MARK = 20
 
+SubmissionStatus = Literal["submitted", "late", "corrected"]
 LongText = Annotated[StorableText, Field(max_length=5000)]
 
 

@@ -3,36 +3,38 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
 from tierce.errors import ConflictError, ErrorCode, NotFoundError
 from tierce.files.service import require_attachable_file
-from tierce.homework.lists import SUBMISSION_SUMMARY_OPTIONS
-from tierce.homework.schemas import CorrectionSave, SubmissionCreate
+from tierce.homework.schemas import CorrectionSave, SubmissionCreate, SubmissionResponse
+from tierce.homework.views import select_submission_summaries
 from tierce.homework.visibility import select_visible_homework, select_visible_submissions
 from tierce.models import Homework, HomeworkDraft, Submission, User
+from tierce.sql_expressions import AnySelect
 from tierce.users.viewer_query import Viewer, ViewerQuery
 
 
-async def get_submission(session: AsyncSession, viewer: User, submission_id: UUID) -> Submission:
+async def get_submission(
+    session: AsyncSession, viewer: User, submission_id: UUID
+) -> SubmissionResponse:
     """Return a visible submission with its score and annotations."""
     result = await _select_submission.execute(session, viewer, submission_id=submission_id)
-    submission = result.scalar()
-    if submission is None:
+    row = result.first()
+    if row is None:
         raise NotFoundError(f"submission_id={submission_id} does not exist")
-    return submission
+    return SubmissionResponse.model_validate(row._asdict())
 
 
 @ViewerQuery
-def _select_submission(viewer: Viewer) -> Select[Submission]:
+def _select_submission(viewer: Viewer) -> AnySelect:
     return (
-        select_visible_submissions(viewer)
+        select_submission_summaries(viewer)
+        .add_columns(Submission.score_content, Submission.annotations)
         .where(Submission.id == bindparam("submission_id"))
-        .options(*SUBMISSION_SUMMARY_OPTIONS)
-        .options(undefer(Submission.score_content), undefer(Submission.annotations))
     )
 
 

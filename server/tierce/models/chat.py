@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tierce.models.base import Base, get_current_time
@@ -34,6 +34,7 @@ class Message(Base):
     __table_args__ = (
         UniqueConstraint("thread_id", "sequence", postgresql_include=["author_id"]),
         UniqueConstraint("author_id", "client_id"),
+        Index(None, "report_count", postgresql_where="report_count > 0 OR state = 'hidden'"),
         CheckConstraint("char_length(text) <= 2000", name="text_length"),
     )
 

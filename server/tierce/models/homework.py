@@ -1,16 +1,12 @@
 from datetime import datetime
-from typing import Any, Literal
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from tierce.models.base import Base, get_current_time
-from tierce.models.files import StoredFile
-from tierce.models.users import SchoolClass, User
-
-SubmissionStatus = Literal["submitted", "late", "corrected"]
 
 
 class Homework(Base):
@@ -37,10 +33,6 @@ class Homework(Base):
     score_content: Mapped[str | None] = mapped_column(deferred=True, deferred_raiseload=True)
     due_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
-
-    teacher: Mapped[User | None] = relationship(lazy="raise")
-    school_class: Mapped[SchoolClass | None] = relationship(lazy="raise")
-    attachment: Mapped[StoredFile | None] = relationship(lazy="raise")
 
 
 class HomeworkStudent(Base):
@@ -102,21 +94,3 @@ class Submission(Base):
     annotated_file_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("stored_files.id"), index=True
     )
-
-    homework: Mapped[Homework] = relationship(lazy="raise")
-    student: Mapped[User] = relationship(foreign_keys=student_id, lazy="raise")
-    corrector: Mapped[User | None] = relationship(foreign_keys=corrector_id, lazy="raise")
-    file: Mapped[StoredFile | None] = relationship(foreign_keys=file_id, lazy="raise")
-    annotated_file: Mapped[StoredFile | None] = relationship(
-        foreign_keys=annotated_file_id, lazy="raise"
-    )
-
-    @property
-    def status(self) -> SubmissionStatus:
-        if self.corrected_at:
-            return "corrected"
-        return "late" if self.is_late else "submitted"
-
-    @property
-    def homework_title(self) -> str:
-        return self.homework.title

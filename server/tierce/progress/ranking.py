@@ -1,9 +1,8 @@
 """The yearly grade and rank. `docs/grading.md` states the formula."""
 
 from datetime import datetime
-from typing import Any
 
-from sqlalchemy import Select, delete, func, insert, literal, select
+from sqlalchemy import delete, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.exercises.service import IS_IN_SCHOOL_YEAR
@@ -12,6 +11,7 @@ from tierce.models.progress import GRADE_COUNT
 from tierce.school.schemas import SchoolSettingsFields
 from tierce.school.school_year import SchoolYear, get_school_year
 from tierce.school.service import get_school_settings
+from tierce.sql_expressions import AnySelect
 
 # PostgreSQL chooses the scale of a quotient from its operands; a fixed one keeps ties equal.
 AVERAGE_DECIMAL_PLACES = 6
@@ -51,9 +51,7 @@ async def compute_grades(session: AsyncSession, now: datetime) -> None:
         )
 
 
-def _select_grades(
-    school: SchoolSettingsFields, year: SchoolYear, now: datetime
-) -> Select[*tuple[Any, ...]]:
+def _select_grades(school: SchoolSettingsFields, year: SchoolYear, now: datetime) -> AnySelect:
     best_scores = (
         select(Attempt.user_id, func.max(Attempt.score).label("score"))
         .where(IS_IN_SCHOOL_YEAR)

@@ -31,6 +31,7 @@ from tierce.progress.schemas import (
 )
 from tierce.school.school_year import get_school_year
 from tierce.school.service import get_school_settings
+from tierce.sql_expressions import AnySelect
 from tierce.users.viewer_query import Viewer, ViewerQuery
 from tierce.users.visibility import select_visible_user_ids
 
@@ -97,7 +98,7 @@ def _select_grade_and_exercise_count(viewer: Viewer) -> Select[YearGrade, int]:
 
 
 @cache
-def _select_weekly_scores() -> Select[*tuple[Any, ...]]:
+def _select_weekly_scores() -> AnySelect:
     local_time = func.timezone(bindparam("time_zone", type_=Text), Attempt.created_at)
     week_start = cast(func.date_trunc("week", local_time), Date).label("week_start")
     return (

@@ -1,22 +1,21 @@
 """Reads the timetable. `scheduling` changes it."""
 
 from datetime import date, datetime, time, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Text, bindparam, func, or_, select
+from sqlalchemy import Text, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tierce.errors import NotFoundError
 from tierce.models import ClassSession, SchoolClass, User
 from tierce.school.service import get_school_settings
-from tierce.sql_expressions import is_in_subquery
+from tierce.sql_expressions import AnySelect, is_in_subquery
 from tierce.timetable.schemas import ClassSessionResponse, TimetableResponse
 from tierce.users.viewer_query import Viewer, ViewerQuery
 from tierce.users.visibility import select_visible_class_ids
 
 
-def select_visible_sessions(viewer: Viewer) -> Select[*tuple[Any, ...]]:
+def select_visible_sessions(viewer: Viewer) -> AnySelect:
     """The sessions of the viewer's classes and those that the viewer teaches, as responses."""
     time_zone = bindparam("time_zone", type_=Text)
     local_start = func.timezone(time_zone, ClassSession.starts_at)
@@ -68,7 +67,7 @@ async def get_session(
 
 
 @ViewerQuery
-def _select_period(viewer: Viewer) -> Select[*tuple[Any, ...]]:
+def _select_period(viewer: Viewer) -> AnySelect:
     return (
         select_visible_sessions(viewer)
         .where(ClassSession.starts_at >= bindparam("starts_at"))
@@ -78,5 +77,5 @@ def _select_period(viewer: Viewer) -> Select[*tuple[Any, ...]]:
 
 
 @ViewerQuery
-def _select_session(viewer: Viewer) -> Select[*tuple[Any, ...]]:
+def _select_session(viewer: Viewer) -> AnySelect:
     return select_visible_sessions(viewer).where(ClassSession.id == bindparam("id"))

@@ -1,12 +1,12 @@
 import asyncio
 from datetime import UTC, datetime
-from typing import Annotated, Any
+from typing import Annotated
 from zoneinfo import available_timezones
 
 from babel.dates import get_month_names
 from fastapi import APIRouter, Path, Response
 from pydantic import ValidationError
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from wtforms import Form, IntegerField, RadioField, SelectField, validators
 
 from tierce.admin.context import FORM_METHODS, AdminPage
@@ -17,6 +17,7 @@ from tierce.progress.ranking import compute_grades
 from tierce.schemas import Language
 from tierce.school.schemas import SchoolSettingsFields
 from tierce.school.service import get_school_settings, save_school_settings
+from tierce.sql_expressions import AnySelect
 from tierce.translation import mark_translatable as _
 from tierce.translation import translate_message
 
@@ -108,7 +109,7 @@ def _translate_headings(language: Language) -> list[str]:
     return [translate_message(language, heading) for heading in GRADE_COLUMNS]
 
 
-def _select_grades(school_year: str) -> Select[*tuple[Any, ...]]:
+def _select_grades(school_year: str) -> AnySelect:
     return (
         select(*GRADE_COLUMNS.values())
         .join_from(YearGrade, User)
