@@ -16,6 +16,15 @@ export async function fetchScore(
   return (await http.get<Schemas["ScoreResponse"]>(`/scores/${scoreId}`, CONTENT_CONFIG)).data;
 }
 
+export async function fetchScoreVersion(
+  http: AxiosInstance,
+  scoreId: string,
+  deviceId: string,
+): Promise<Schemas["ScoreVersionResponse"]> {
+  const url = `/scores/${scoreId}/version`;
+  return (await http.get<Schemas["ScoreVersionResponse"]>(url, { params: { deviceId } })).data;
+}
+
 /** Idempotent by `save.saveId`. */
 export async function putScore(
   http: AxiosInstance,

@@ -19,14 +19,20 @@ export function submitAttempt(attempt: AttemptCreate): AppThunk {
 
 export const attemptHandler: OutboxHandler<AttemptCreate> = {
   sendPayload: (attempt, { http }) => postAttempt(http, attempt),
-  onDelivered(attempt, { dispatch }) {
+  onDelivered(attempt, { dispatch, getState }) {
     const { updateQueryData, invalidateTags } = attemptsApi.util;
     dispatch(
       updateQueryData("summarizeAttempts", undefined, (summaries) =>
-        addAttempt(summaries, attempt),
+        addAttempts(summaries, [attempt]),
       ),
     );
-    dispatch(invalidateTags(["Attempts"]));
+    // A backlog refreshes the open screens once, and not after each attempt.
+    const hasNextAttempt = selectOutboxItems(getState()).some(
+      ({ id, kind, failureCode }) => kind === "attempt" && id !== attempt.id && !failureCode,
+    );
+    if (!hasNextAttempt) {
+      dispatch(invalidateTags(["Attempts"]));
+    }
   },
 };
 
@@ -34,20 +40,22 @@ export const attemptHandler: OutboxHandler<AttemptCreate> = {
 export const selectAttemptSummaries = createSelector(
   [attemptsApi.endpoints.summarizeAttempts.select(), selectOutboxItems],
   ({ data: summaries = [] }, items) =>
-    items
-      .flatMap((item) => (item.kind === "attempt" ? item.payload : []))
-      .reduce(addAttempt, summaries),
+    addAttempts(
+      summaries,
+      items.filter((item) => item.kind === "attempt").map((item) => item.payload),
+    ),
 );
 
-function addAttempt(
-  summaries: AttemptSummary[],
-  { exerciseId, score }: AttemptCreate,
+function addAttempts(
+  summaries: readonly AttemptSummary[],
+  attempts: readonly AttemptCreate[],
 ): AttemptSummary[] {
-  const previous = summaries.find((summary) => summary.exerciseId === exerciseId);
-  const attemptCount = (previous?.attemptCount ?? 0) + 1;
-  const bestScore = Math.max(previous?.bestScore ?? 0, score);
-  return [
-    ...summaries.filter((summary) => summary !== previous),
-    { exerciseId, attemptCount, bestScore },
-  ];
+  const summariesById = new Map(summaries.map((summary) => [summary.exerciseId, summary]));
+  for (const { exerciseId, score } of attempts) {
+    const previous = summariesById.get(exerciseId);
+    const attemptCount = (previous?.attemptCount ?? 0) + 1;
+    const bestScore = Math.max(previous?.bestScore ?? 0, score);
+    summariesById.set(exerciseId, { exerciseId, attemptCount, bestScore });
+  }
+  return [...summariesById.values()];
 }

@@ -1,4 +1,4 @@
-import { configureStore, type Store } from "@reduxjs/toolkit";
+import { configureStore, type Middleware, type Store } from "@reduxjs/toolkit";
 import { type Persistor, persistStore } from "redux-persist";
 
 import { ChatSocket } from "@/services/chat/chatSocket";
@@ -6,6 +6,7 @@ import { api } from "@/services/http/api";
 
 import { BACKGROUND_TASKS } from "./backgroundTasks";
 import { postNotice } from "./notices.slice";
+import { enqueueItem } from "./outbox/outbox.slice";
 import { createPersistedReducer, listCacheKeys } from "./persistence/persistedReducer";
 import { removeSyncedData } from "./signOut";
 import type { AppDispatch, RootState, StoreContext, StoreDependencies } from "./types";
@@ -25,6 +26,10 @@ export interface OpenedStore {
  */
 export async function openStore(dependencies: StoreDependencies): Promise<OpenedStore> {
   const { device, session } = dependencies;
+  if (!session) {
+    // This store opens after every sign-out, and at the next launch if the app was killed first.
+    await Promise.allSettled([device.clearDocumentCache()]);
+  }
   const { store, persistor } = await createRehydratedStore(dependencies);
   const context: StoreContext | undefined = session && {
     ...dependencies,
@@ -55,25 +60,37 @@ export async function openStore(dependencies: StoreDependencies): Promise<Opened
   };
 }
 
+/** Stores a new outbox item at once, ahead of the deletion of the draft that it came from. */
+function createOutboxFlushMiddleware(flushState: () => Promise<void>): Middleware {
+  return () => (next) => (action) => {
+    const result = next(action);
+    if (enqueueItem.match(action)) {
+      void flushState();
+    }
+    return result;
+  };
+}
+
 function createRehydratedStore(
   dependencies: StoreDependencies,
 ): Promise<{ store: AppStore; persistor: Persistor }> {
   return new Promise((resolve, reject) => {
+    const flushState = (): Promise<void> => persistor.flush();
     const store: AppStore = configureStore({
       reducer: createPersistedReducer({
-        storage: dependencies.device.keyValueStorage,
+        device: dependencies.device,
         userId: dependencies.session?.userId,
         onReadError: reject,
         onWriteError: () => store.dispatch(postNotice({ messageKey: "writeFailed" })),
       }),
       middleware: (getDefaultMiddleware) =>
         getDefaultMiddleware({
-          thunk: { extraArgument: dependencies },
+          thunk: { extraArgument: { ...dependencies, flushState } },
           // Both checks walk the whole cache on every action, which stalls note entry.
           immutableCheck: false,
           serializableCheck: false,
-        }).concat(api.middleware),
+        }).concat(api.middleware, createOutboxFlushMiddleware(flushState)),
     });
-    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+    const persistor: Persistor = persistStore(store, null, () => resolve({ store, persistor }));
   });
 }

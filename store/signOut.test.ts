@@ -8,6 +8,7 @@ import { openTestStore } from "@/test/openTestStore";
 import { submitAttempt } from "./attempts";
 import { addRefusedMessage, addReportedMessage, setDraft } from "./chat/chat.slice";
 import { saveExerciseDraft } from "./exerciseDrafts.slice";
+import { openStore } from "./openStore";
 import { writeScoreFile } from "./scores/scoreFiles";
 import { createScore, openScore } from "./scores/scores";
 import { selectScoreRecord, setRecord } from "./scores/scores.slice";
@@ -80,4 +81,13 @@ it("removes stored values that the server also has", async () => {
   await closeStore({ isSignedOut: true });
 
   expect([...device.keyValueStorage.values.values()].join()).not.toMatch(/Chorale|message-1/);
+});
+
+it("deletes the cached documents before anybody else can sign in", async () => {
+  jest.spyOn(device, "clearDocumentCache");
+  await closeStore({ isSignedOut: true });
+
+  await openStore({ device, session: undefined });
+
+  expect(device.clearDocumentCache).toHaveBeenCalledTimes(1);
 });

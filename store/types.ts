@@ -7,7 +7,6 @@ import type { Session } from "@/services/session/session";
 
 import type { SliceName, SLICES } from "./slices";
 
-/** The thunks' extra argument. */
 export interface StoreDependencies {
   readonly device: DeviceServices;
   /** The session's client, or the public one when nobody is signed in. */
@@ -15,12 +14,18 @@ export interface StoreDependencies {
   readonly session: Session | undefined;
 }
 
+/** The thunks' extra argument. */
+interface ThunkDependencies extends StoreDependencies {
+  /** Writes the changed slices at once. A failed write posts a notice. */
+  readonly flushState: () => Promise<void>;
+}
+
 export type RootState = { [Name in SliceName]: ReturnType<(typeof SLICES)[Name]["reducer"]> };
-export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<
   Result,
   RootState,
-  StoreDependencies,
+  ThunkDependencies,
   UnknownAction
 >;
 

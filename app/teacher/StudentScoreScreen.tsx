@@ -7,6 +7,7 @@ import OfflineBanner from "@/components/common/OfflineBanner";
 import QueryView from "@/components/common/QueryView";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
+import Skeleton from "@/components/common/Skeleton";
 import StatusPill from "@/components/common/StatusPill";
 import ScoreReader from "@/components/teacher/students/ScoreReader";
 import { useImportedScore } from "@/hooks/homework/useImportedScore";
@@ -20,7 +21,7 @@ export default function StudentScoreScreen({
   const { t } = useTranslation("students");
   const { score: summary, studentName } = route.params;
   const query = useGetStudentScoreQuery(summary.id, { refetchOnFocus: false });
-  const score = useImportedScore(query.currentData?.content);
+  const { score, isImporting } = useImportedScore(query.currentData?.content);
   return (
     <Screen background="surface">
       <AppBar title={summary.title} subtitle={studentName} onBack={navigation.goBack}>
@@ -32,7 +33,7 @@ export default function StudentScoreScreen({
       ) : (
         <ScrollContent>
           <QueryView query={query} errorTitle={t("scores.openFailed")}>
-            {() => <EmptyState title={t("scores.openFailed")} />}
+            {() => (isImporting ? <Skeleton /> : <EmptyState title={t("scores.openFailed")} />)}
           </QueryView>
         </ScrollContent>
       )}

@@ -23,7 +23,7 @@ export default function InstructionsCard({ homework }: InstructionsCardProps): R
   const { t } = useTranslation("homework");
   const { formatDayAndTime } = useDateLabels();
   const { id, teacher, dueAt, instructions, scoreTitle, attachment } = homework;
-  const score = useImportedScore(
+  const { score } = useImportedScore(
     useGetHomeworkScoreQuery(scoreTitle ? id : skipToken).currentData?.content,
   );
   return (

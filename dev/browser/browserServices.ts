@@ -15,6 +15,7 @@ export function createBrowserServices(): DeviceServices {
   const phoneServices = createPhoneServices();
   return {
     ...phoneServices,
+    clearDocumentCache: async () => undefined,
     connectivity: browserConnectivity,
     dateTimePicker: browserDateTimePicker,
     documentPicker: browserDocumentPicker,

@@ -6,7 +6,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useDevice } from "@/context/DeviceContext";
 import { useAccount } from "@/context/SessionContext";
-import { exportMusicXml } from "@/music/formats/musicxml/exportMusicXml";
+import { exportMusicXmlInSteps } from "@/music/formats/musicxml/exportMusicXml";
 import { useSaveHomeworkMutation } from "@/services/homework.service";
 import {
   type AssignmentDraft,
@@ -18,6 +18,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { openScore } from "@/store/scores/scores";
 import type { AppThunk } from "@/store/types";
 import type { Homework, Schemas } from "@/types/resources";
+import { runInSlices } from "@/utils/runInSlices";
 
 const DEFAULT_DUE_HOUR = 18;
 
@@ -106,6 +107,6 @@ function exportAttachedScore(
       return undefined;
     }
     const { score } = await dispatch(openScore(attachment.scoreId));
-    return { title: attachment.title, content: exportMusicXml(score) };
+    return { title: attachment.title, content: await runInSlices(exportMusicXmlInSteps(score)) };
   };
 }

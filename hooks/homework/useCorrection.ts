@@ -18,6 +18,7 @@ import { useImportedScore } from "./useImportedScore";
 
 export interface Correction {
   score: Score | undefined;
+  isImporting: boolean;
   draft: CorrectionDraft;
   isDraftSaved: boolean;
   /** The student has resubmitted since the teacher began. */
@@ -31,7 +32,7 @@ export interface Correction {
 export function useCorrection(submission: Submission): Correction {
   const dispatch = useAppDispatch();
   const { language } = useLocale();
-  const score = useImportedScore(submission.scoreContent);
+  const { score, isImporting } = useImportedScore(submission.scoreContent);
   const [openedVersion] = useState(submission.version);
   const savedDraft = useAppSelector((state) => state.teacherDrafts.corrections[submission.id]);
   const returned = useMemo(
@@ -53,6 +54,7 @@ export function useCorrection(submission: Submission): Correction {
 
   return {
     score,
+    isImporting,
     draft,
     isDraftSaved: savedDraft !== undefined,
     isResubmitted: draft.version !== submission.version,

@@ -1,18 +1,33 @@
-import { useMemo } from "react";
+import { useEffect, useState } from "react";
 
-import { importMusicXml } from "@/music/formats/musicxml/importMusicXml";
+import { importMusicXmlInSteps } from "@/music/formats/musicxml/importMusicXml";
 import type { Score } from "@/music/score/model";
+import { runInSlices } from "@/utils/runInSlices";
 
-function readScore(content: string): Score | undefined {
-  try {
-    return importMusicXml(content).score;
-  } catch {
-    // The server stores the text unparsed, so it can be anything.
-    return undefined;
-  }
+interface ImportedScore {
+  /** Undefined during the import, and if there is no content or it is unreadable. */
+  readonly score: Score | undefined;
+  readonly isImporting: boolean;
 }
 
-/** Returns the score of MusicXML `content`, or undefined if there is none or it is unreadable. */
-export function useImportedScore(content: string | null | undefined): Score | undefined {
-  return useMemo(() => (content ? readScore(content) : undefined), [content]);
+/** Imports MusicXML `content` without blocking the UI. */
+export function useImportedScore(content: string | null | undefined): ImportedScore {
+  const [result, setResult] = useState<{ content: string; score?: Score }>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    if (content) {
+      runInSlices(importMusicXmlInSteps(content)).then(
+        ({ score }) => isCurrent && setResult({ content, score }),
+        // The server stores the text unparsed, so it can be anything.
+        () => isCurrent && setResult({ content }),
+      );
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [content]);
+
+  const currentResult = result?.content === content ? result : undefined;
+  return { score: currentResult?.score, isImporting: Boolean(content) && !currentResult };
 }

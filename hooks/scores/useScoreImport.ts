@@ -7,6 +7,7 @@ import { importMusicXmlFile } from "@/music/formats/musicxml/importFile";
 import type { ImportResult } from "@/music/formats/musicxml/importMusicXml";
 import type { Score } from "@/music/score/model";
 import type { PickedDocument } from "@/services/device/documents/types";
+import { runInSlices } from "@/utils/runInSlices";
 import { showToast } from "@/utils/toast";
 
 /** What the user must read before the import ends: a refusal, or a result with omissions. */
@@ -68,7 +69,7 @@ export function useScoreImport(onImport: (score: Score) => void): ScoreImport {
 async function importDocument(document: PickedDocument): Promise<ImportResult | ImportError> {
   try {
     checkScoreSize(document.sizeBytes);
-    return importMusicXmlFile(await document.readBytes(), document.name);
+    return await runInSlices(importMusicXmlFile(await document.readBytes(), document.name));
   } catch (error) {
     if (error instanceof ImportError) {
       return error;

@@ -31,7 +31,13 @@ export const fileStorage: FileStorage = {
     const file = await recoverFile(path);
     const temporaryFile = locateTemporaryFile(path);
     temporaryFile.create({ intermediates: true, overwrite: true });
-    temporaryFile.write(text);
+    try {
+      temporaryFile.write(text);
+    } catch (error) {
+      // On a full disk it is truncated, and `recoverFile` must not take it for the content.
+      temporaryFile.delete();
+      throw error;
+    }
     await temporaryFile.move(file, { overwrite: true });
   },
   async removeItem(path) {

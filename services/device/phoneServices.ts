@@ -6,6 +6,7 @@ import { PhoneMicrophone } from "./audio/phoneMicrophone";
 import { PianoSynth } from "./audio/pianoSynth";
 import { createConnectivity } from "./connectivity";
 import { dateTimePicker } from "./dateTime/dateTimePicker";
+import { clearDocumentCache } from "./documents/documentCache";
 import { createDocumentPicker } from "./documents/documentPicker";
 import { fileSharing, fileViewer } from "./documents/fileSharing";
 import { printer } from "./documents/printer";
@@ -25,6 +26,7 @@ const UUID_BYTE_COUNT = 16;
 export function createPhoneServices(): DeviceServices {
   const microphone = new PhoneMicrophone();
   return {
+    clearDocumentCache,
     connectivity: createConnectivity(),
     createId: () => v4({ random: getRandomValues(new Uint8Array(UUID_BYTE_COUNT)) }),
     dateTimePicker,

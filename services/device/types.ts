@@ -70,6 +70,8 @@ export interface VideoSurfaceProps {
 
 /** What the app needs from the device. An entry point passes the implementations to `AppRoot`. */
 export interface DeviceServices {
+  /** Deletes the copies of the files that were picked, viewed, shared or printed. */
+  readonly clearDocumentCache: () => Promise<void>;
   readonly connectivity: Connectivity;
   readonly createId: () => string;
   readonly createSocket: (url: string) => WebSocket;

@@ -1,4 +1,5 @@
 import type { Profile } from "@/types/resources";
+import { runExclusive } from "@/utils/runExclusive";
 
 import type { TokenResponse } from "../auth.service";
 import type { DeviceServices } from "../device/types";
@@ -14,8 +15,6 @@ type StoredTokens = Omit<TokenResponse, "user"> & { userId: string };
  * iOS keeps secure values after an uninstall, and a reinstalled app must open Sign-in.
  */
 export class CredentialStore {
-  private lastWrite: Promise<unknown> = Promise.resolve();
-
   constructor(private readonly storages: Storages) {}
 
   async readCredentials(): Promise<TokenResponse | undefined> {
@@ -53,7 +52,6 @@ export class CredentialStore {
 
   /** Runs writes in call order. A failed one only means that the next launch asks to sign in. */
   private async enqueueWrites(startWrites: () => Promise<void>[]): Promise<void> {
-    this.lastWrite = this.lastWrite.then(() => Promise.allSettled(startWrites()));
-    await this.lastWrite;
+    await runExclusive(this, () => Promise.allSettled(startWrites()));
   }
 }

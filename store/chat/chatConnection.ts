@@ -1,3 +1,4 @@
+import { current } from "@reduxjs/toolkit";
 import { QueryStatus } from "@reduxjs/toolkit/query";
 
 import { chatApi } from "@/services/chat.service";
@@ -71,7 +72,10 @@ function applyToMessages(message: Message): AppThunk {
         if (message.sequence > newestSequence) {
           pages[0]?.unshift(message);
         } else {
-          Object.assign(pages.flat().find(({ id }) => id === message.id) ?? {}, message);
+          // Searching the draft of a long thread would create a proxy for every message.
+          const hasSameId = ({ id }: Message): boolean => id === message.id;
+          const pageIndex = current(pages).findIndex((page) => page.some(hasSameId));
+          Object.assign(pages[pageIndex]?.find(hasSameId) ?? {}, message);
         }
       }),
     );

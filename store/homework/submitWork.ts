@@ -1,9 +1,10 @@
-import { exportMusicXml } from "@/music/formats/musicxml/exportMusicXml";
+import { exportMusicXmlInSteps } from "@/music/formats/musicxml/exportMusicXml";
 import type { Score } from "@/music/score/model";
 import type { PickedDocument } from "@/services/device/documents/types";
 import { postFile, type UploadConfig } from "@/services/files.service";
 import { postSubmission } from "@/services/homework.service";
 import { api } from "@/services/http/api";
+import { runInSlices } from "@/utils/runInSlices";
 
 import type { AppThunk } from "../types";
 
@@ -19,7 +20,7 @@ export function submitWork(
   return async (dispatch, _getState, { http }) => {
     const fields =
       work.kind === "score"
-        ? { scoreId: work.scoreId, content: exportMusicXml(work.score) }
+        ? { scoreId: work.scoreId, content: await runInSlices(exportMusicXmlInSteps(work.score)) }
         : { fileRef: (await postFile(http, work.document, config)).fileRef };
     try {
       await postSubmission(http, { homeworkId, ...fields }, config);

@@ -1,8 +1,9 @@
-import { importMusicXml } from "@/music/formats/musicxml/importMusicXml";
+import { importMusicXmlInSteps } from "@/music/formats/musicxml/importMusicXml";
 import type { Score } from "@/music/score/model";
 import { fetchHomeworkScore, putHomeworkDraft } from "@/services/homework.service";
 import { api } from "@/services/http/api";
 import type { Homework } from "@/types/resources";
+import { runInSlices } from "@/utils/runInSlices";
 
 import { createScore, deleteScore } from "../scores/scores";
 import type { AppThunk } from "../types";
@@ -25,7 +26,8 @@ export function createWorkingScore(homeworkId: string, score: Score): AppThunk<P
 
 export function copyAttachedScore({ id, title }: Homework): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { http }) => {
-    const { score } = importMusicXml((await fetchHomeworkScore(http, id)).content);
+    const { content } = await fetchHomeworkScore(http, id);
+    const { score } = await runInSlices(importMusicXmlInSteps(content));
     return dispatch(createWorkingScore(id, { ...score, title }));
   };
 }

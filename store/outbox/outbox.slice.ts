@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { ChapterReadMark } from "@/services/book.service";
 import type { ReadMarker } from "@/services/chat.service";
@@ -32,17 +32,18 @@ export type OutboxItem<Kinds extends OutboxKind = OutboxKind> = {
 
 const initialState: { items: OutboxItem[] } = { items: [] };
 
+// `current` spares a long queue one draft proxy per item.
 export const outboxSlice = createSlice({
   name: "outbox",
   initialState,
   reducers: {
     enqueueItem(state, { payload: item }: PayloadAction<OutboxItem>) {
-      if (!state.items.some(({ id }) => id === item.id)) {
+      if (!current(state).items.some(({ id }) => id === item.id)) {
         state.items.push(item);
       }
     },
     removeItem(state, { payload: id }: PayloadAction<string>) {
-      state.items = state.items.filter((item) => item.id !== id);
+      return { items: current(state).items.filter((item) => item.id !== id) };
     },
     setItemFailure(state, { payload }: PayloadAction<{ id: string; failureCode?: ErrorCode }>) {
       const item = state.items.find(({ id }) => id === payload.id);

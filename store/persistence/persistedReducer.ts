@@ -7,16 +7,18 @@ import {
   persistReducer,
 } from "redux-persist";
 
-import type { KeyValueStorage } from "@/services/device/types";
-
 import { findUnsentWork, SLICE_NAMES, type SliceName, SLICES, type StorageScope } from "../slices";
 import type { RootState } from "../types";
 import { pruneAccountSlices } from "../unsentWork";
 import { MIGRATIONS, STORAGE_VERSION } from "./migrations";
+import { type DeviceStorages, OverflowStorage } from "./overflowStorage";
 import { QUERY_CACHE_CONFIG } from "./queryCache";
 
-export interface PersistenceOptions {
-  readonly storage: KeyValueStorage;
+/** Spares a long outbox one write per delivery. A new item is written at once, and a replay is safe. */
+const OUTBOX_THROTTLE_MS = 1_000;
+
+interface PersistenceOptions {
+  readonly device: DeviceStorages;
   readonly userId: string | undefined;
   readonly onReadError: (error: unknown) => void;
   readonly onWriteError: () => void;
@@ -64,13 +66,14 @@ function persistSlice(name: SliceName, options: PersistenceOptions): Reducer {
   const config: PersistConfig<unknown> = {
     key,
     keyPrefix: "",
-    storage: options.storage,
+    storage: isCache ? options.device.keyValueStorage : new OverflowStorage(options.device),
     version: STORAGE_VERSION,
     // After its default timeout redux-persist would write the initial state over stored data.
     timeout: 0,
     getStoredState: isCache ? readCache : () => readUserData(name, config, options),
     writeFailHandler: options.onWriteError,
     ...(name === "api" && QUERY_CACHE_CONFIG),
+    ...(name === "outbox" && { throttle: OUTBOX_THROTTLE_MS }),
   };
   return persistReducer(config, reducer);
 }
@@ -83,7 +86,7 @@ async function readCache(config: PersistConfig<unknown>): Promise<PersistedState
 async function readUserData(
   name: SliceName,
   config: PersistConfig<unknown>,
-  { storage, onReadError }: PersistenceOptions,
+  { device, onReadError }: PersistenceOptions,
 ): Promise<PersistedState> {
   try {
     const state = await getStoredState(config).catch(async (error: unknown) => {
@@ -91,7 +94,8 @@ async function readUserData(
         throw error;
       }
       // Reading it again cannot succeed, so the value is set aside and the slice starts empty.
-      await storage.setItem(`${config.key}.corrupt`, (await storage.getItem(config.key)) ?? "");
+      const value = (await config.storage.getItem(config.key)) as string;
+      await new OverflowStorage(device).setItem(`${config.key}.corrupt`, value);
     });
     return await createMigrate(MIGRATIONS[name] ?? {})(state as PersistedState, STORAGE_VERSION);
   } catch (error) {

@@ -1,15 +1,24 @@
 import { attemptsApi } from "@/services/attempts.service";
+import { createAttempt } from "@/test/factories/exercises";
 import { createFakeDevice } from "@/test/fakes/fakeDevice";
 import { FakeServer } from "@/test/fakes/fakeServer";
 import { openTestStore } from "@/test/openTestStore";
 
-import { selectAttemptSummaries } from "../attempts";
+import { selectAttemptSummaries, submitAttempt } from "../attempts";
 import { saveExerciseDraft } from "../exerciseDrafts.slice";
 import { selectStoredQueries } from "./queryCache";
+import { removeItem, selectOutboxItems } from "../outbox/outbox.slice";
+import { mergeSummaries } from "../scores/scores.slice";
 
 const DRAFTS_KEY = "account.student-1.exerciseDrafts";
 const DRAFT = { exerciseId: "voiceLeading-1", seed: 0, answer: "{}", durationSec: 5 };
 const SUMMARIES = [{ exerciseId: "voiceLeading-1", attemptCount: 2, bestScore: 90 }];
+
+/** Escaping and UTF-8 triple its size. */
+const LONG_TEXT = '"和'.repeat(10_000);
+const LONG_OUTBOX = Array.from({ length: 30 }, (_, index) =>
+  submitAttempt(createAttempt({ id: `attempt-${index}`, answer: LONG_TEXT })),
+);
 
 let device;
 
@@ -24,6 +33,13 @@ async function storeDraftAndResponse({ isSignedOut }) {
   store.dispatch(saveExerciseDraft(DRAFT));
   await store.dispatch(attemptsApi.endpoints.summarizeAttempts.initiate());
   await closeStore({ isSignedOut });
+}
+
+async function storeOffline(actions) {
+  device.connectivity.setValue(false);
+  const { store, closeStore } = await openTestStore(device);
+  await Promise.all(actions.map(store.dispatch));
+  await closeStore({ isSignedOut: false });
 }
 
 it("reopens with the cached responses", async () => {
@@ -73,6 +89,57 @@ it("posts a notice when a write fails", async () => {
   expect(store.getState().notices.latest).toEqual({ messageKey: "writeFailed" });
 });
 
+it("stores a queued item without waiting for a timer", async () => {
+  const { store } = await openTestStore(device);
+
+  store.dispatch(submitAttempt(createAttempt()));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(device.keyValueStorage.values.get("account.student-1.outbox")).toContain("attempt-1");
+});
+
+it.each([
+  ["a long outbox", LONG_OUTBOX],
+  [
+    "5,000 scores",
+    [mergeSummaries(Array.from({ length: 5_000 }, (_, id) => ({ id, title: "和".repeat(120) })))],
+  ],
+  [
+    "many large responses",
+    Array.from({ length: 30 }, (_, studentId) =>
+      attemptsApi.util.upsertQueryData(
+        "listAttempts",
+        { studentId },
+        { pages: [[createAttempt({ answer: LONG_TEXT })]], pageParams: [0] },
+      ),
+    ),
+  ],
+])("keeps every AsyncStorage value under 1 MB with %s", async (_, actions) => {
+  await storeOffline(actions);
+
+  const byteCounts = [...device.keyValueStorage.values.values()].map((value) =>
+    Buffer.byteLength(value),
+  );
+
+  expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+});
+
+it("reopens with the whole of a long outbox", async () => {
+  await storeOffline(LONG_OUTBOX);
+
+  const { store } = await openTestStore(device);
+
+  expect(selectOutboxItems(store.getState())).toHaveLength(30);
+});
+
+it("deletes the file of a long outbox once it is empty", async () => {
+  await storeOffline(LONG_OUTBOX);
+
+  await storeOffline(LONG_OUTBOX.map((_, index) => removeItem(`attempt-${index}`)));
+
+  expect([...device.fileStorage.values.keys()]).toEqual([]);
+});
+
 it("stores the essential and the newest responses when not all fit", () => {
   const data = "x".repeat(300_000);
   const queries = {
@@ -92,7 +159,7 @@ it.each([
 ])(
   "of an older %s(%j) and a newer response, keeps the %s",
   (endpointName, originalArgs, expectedKey) => {
-    const data = "x".repeat(400_000);
+    const data = "x".repeat(500_000);
     const queries = {
       older: { endpointName, originalArgs, data, fulfilledTimeStamp: 1 },
       newer: { endpointName: "listMessages", data, fulfilledTimeStamp: 2 },

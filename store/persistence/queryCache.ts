@@ -1,10 +1,10 @@
-import { QueryStatus } from "@reduxjs/toolkit/query";
+import { type InfiniteData, QueryStatus } from "@reduxjs/toolkit/query";
 import { createTransform } from "redux-persist";
 
 import type { RootState } from "../types";
 
-/** Leaves room for JSON escaping, so that the stored value stays under 1 MB. */
-const MAX_CACHE_CHARACTERS = 700_000;
+/** Keeps the stored value under 1 MB. */
+const MAX_CACHE_BYTES = 900_000;
 /** Kept first, in this order, because the app must work offline with them. */
 const ESSENTIAL_ENDPOINTS = [
   "listExercises",
@@ -26,34 +26,55 @@ const TRANSIENT_ENDPOINTS = [
 ];
 
 type Queries = RootState["api"]["queries"];
-type Query = Queries[string];
+type Query = NonNullable<Queries[string]>;
+
+const byteCountCache = new WeakMap<Query, number>();
 
 /** Returns the responses to store: the essential ones, then the newest, within the size limit. */
 export function selectStoredQueries(queries: Queries): Queries {
   const entries = Object.entries(queries)
-    .filter(([, query]) => query?.data !== undefined)
-    .filter(([, query]) => !TRANSIENT_ENDPOINTS.includes(query?.endpointName ?? ""))
+    .filter((entry): entry is [string, Query] => entry[1]?.data !== undefined)
+    .filter(([, query]) => !TRANSIENT_ENDPOINTS.includes(query.endpointName ?? ""))
     .sort(([, first], [, second]) => getPriority(second) - getPriority(first));
 
   const storedQueries: Queries = {};
-  let remainingCharacters = MAX_CACHE_CHARACTERS;
+  let remainingBytes = MAX_CACHE_BYTES;
   for (const [key, query] of entries) {
-    // A pending or failed refresh is stored as its last success, so that it can run again.
-    const storedQuery = { ...query, status: QueryStatus.fulfilled, error: undefined } as Query;
-    const characterCount = JSON.stringify(storedQuery).length;
-    if (characterCount <= remainingCharacters) {
+    const storedQuery = toStoredQuery(query);
+    const byteCount = byteCountCache.get(query) ?? countStoredBytes([key, storedQuery]);
+    byteCountCache.set(query, byteCount);
+    if (byteCount <= remainingBytes) {
       storedQueries[key] = storedQuery;
-      remainingCharacters -= characterCount;
+      remainingBytes -= byteCount;
     }
   }
   return storedQueries;
 }
 
+/** A pending or failed refresh is stored as its last success, so that it can run again. */
+function toStoredQuery(query: Query): Query {
+  const data = keepFirstPage(query.data);
+  return { ...query, data, status: QueryStatus.fulfilled, error: undefined } as Query;
+}
+
+/** A refresh requests every cached page again, so a launch starts from one. */
+function keepFirstPage(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown, unknown>>;
+  return pages && pageParams
+    ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
+    : data;
+}
+
+/** redux-persist serialises a value twice. */
+function countStoredBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(JSON.stringify(value))).length;
+}
+
 function getPriority(query: Query): number {
-  const essentialIndex = ESSENTIAL_ENDPOINTS.indexOf(query?.endpointName ?? "");
-  const isAboutAnotherUser = Object.hasOwn(query?.originalArgs ?? {}, "studentId");
+  const essentialIndex = ESSENTIAL_ENDPOINTS.indexOf(query.endpointName ?? "");
+  const isAboutAnotherUser = Object.hasOwn(query.originalArgs ?? {}, "studentId");
   const isEssential = essentialIndex >= 0 && !isAboutAnotherUser;
-  return isEssential ? Number.MAX_SAFE_INTEGER - essentialIndex : (query?.fulfilledTimeStamp ?? 0);
+  return isEssential ? Number.MAX_SAFE_INTEGER - essentialIndex : (query.fulfilledTimeStamp ?? 0);
 }
 
 export const QUERY_CACHE_CONFIG = {

@@ -2,8 +2,8 @@ import type { Score } from "@/music/score/model";
 
 import { postNotice } from "../notices.slice";
 import type { AppThunk } from "../types";
+import { queueScoreUpload } from "./scoreQueue";
 import { type OpenedScore, saveScore } from "./scores";
-import { queueScoreUpload } from "./scoreSync";
 
 const AUTOSAVE_INTERVAL_MS = 5_000;
 /** Exporting a longer score would stall entry, so it is sent only when the editor is left. */
@@ -56,6 +56,9 @@ export function startAutosave({
     }
 
     const timer = setInterval(() => {
+      if (getScore() === writtenScore) {
+        return;
+      }
       const { measures } = getScore();
       const staffMeasureCount = measures.length * (measures[0]?.staves.length ?? 0);
       void (staffMeasureCount > MAX_LIVE_UPLOAD_STAFF_MEASURES ? writeChanges() : flushEdits());

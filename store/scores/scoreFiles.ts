@@ -3,7 +3,13 @@ import { parseScore, serializeScore } from "@/music/formats/scoreFile";
 import type { Score } from "@/music/score/model";
 
 import type { AppThunk, StoreDependencies } from "../types";
-import { type FileVersion, removeRecord, selectScoreRecord, setRecord } from "./scores.slice";
+import {
+  type FileVersion,
+  NO_REVISION,
+  removeRecord,
+  selectScoreRecord,
+  setRecord,
+} from "./scores.slice";
 
 const PREVIEW_MEASURE_COUNT = 4;
 
@@ -54,6 +60,15 @@ export function readScoreFile(scoreId: string): AppThunk<Promise<Score>> {
   };
 }
 
+/** Records an edit that reached the file but not its record. Resolves to whether it is readable. */
+export function recoverEdit(scoreId: string): AppThunk<Promise<boolean>> {
+  return (dispatch) =>
+    dispatch(readScoreFile(scoreId)).then(
+      () => true,
+      () => false,
+    );
+}
+
 export function readPreviewFile(scoreId: string): AppThunk<Promise<Score | undefined>> {
   return async (_dispatch, _getState, dependencies) => {
     const text = await dependencies.device.fileStorage.getItem(
@@ -66,6 +81,7 @@ export function readPreviewFile(scoreId: string): AppThunk<Promise<Score | undef
 export function removeScoreFiles(scoreId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, dependencies) => {
     dispatch(removeRecord(scoreId));
+    await dependencies.flushState();
     // Without its record, a file that could not be removed is never read again.
     await Promise.allSettled(
       (["score", "preview"] as const).map((kind) =>
@@ -75,13 +91,17 @@ export function removeScoreFiles(scoreId: string): AppThunk<Promise<void>> {
   };
 }
 
+/** The server ignores an earlier save of the same device, so a clock set back must not make one. */
+export function computeEditTime(previousUpdatedAt: string | undefined): string {
+  const minTimeMs = previousUpdatedAt ? Date.parse(previousUpdatedAt) + 1 : 0;
+  return new Date(Math.max(Date.now(), minTimeMs)).toISOString();
+}
+
 export function recordEdit(id: string, { title }: Score, file: FileVersion): AppThunk {
   return (dispatch, getState) => {
     const record = selectScoreRecord(getState(), id);
-    // The server ignores an earlier save of the same device, so a clock set back must not make one.
-    const minTimeMs = record ? Date.parse(record.updatedAt) + 1 : 0;
-    const updatedAt = new Date(Math.max(Date.now(), minTimeMs)).toISOString();
-    const revision = record?.revision ?? 0;
+    const updatedAt = computeEditTime(record?.updatedAt);
+    const revision = record?.revision ?? NO_REVISION;
     dispatch(
       setRecord({
         id,

@@ -1,36 +1,24 @@
+// Brings the server's changes to the phone.
 import { isAxiosError } from "axios";
 
-import { getStaffCount } from "@/music/editing/staves";
-import { exportMusicXml } from "@/music/formats/musicxml/exportMusicXml";
-import { importMusicXml } from "@/music/formats/musicxml/importMusicXml";
+import { importMusicXmlInSteps } from "@/music/formats/musicxml/importMusicXml";
 import type { Unsubscribe } from "@/services/device/types";
 import { toApiError } from "@/services/http/apiError";
-import {
-  fetchScore,
-  fetchScoreSummaries,
-  putScore,
-  sendScoreDeletion,
-} from "@/services/scores.service";
+import { fetchScore, fetchScoreSummaries, fetchScoreVersion } from "@/services/scores.service";
 import type { Schemas } from "@/types/resources";
 import { runExclusive } from "@/utils/runExclusive";
+import { runInSlices } from "@/utils/runInSlices";
 
 import { selectIsOnline } from "../connectivity";
-import { postNotice } from "../notices.slice";
-import type { OutboxHandler } from "../outbox/handler";
-import {
-  enqueueItem,
-  type OutboxPayloads,
-  removeItem,
-  selectOutboxItems,
-} from "../outbox/outbox.slice";
 import type { AppThunk, RootState, StoreContext } from "../types";
-import { readScoreFile, removeScoreFiles, writeScoreFile } from "./scoreFiles";
+import { recoverEdit, removeScoreFiles, writeScoreFile } from "./scoreFiles";
+import { ensureDeviceId, listPendingDeletions, queueScoreUpload } from "./scoreQueue";
 import {
   mergeSummaries,
+  NO_REVISION,
   type ScoreRecord,
   selectScoreRecord,
   selectScoreRecords,
-  setDeviceId,
   setRecord,
 } from "./scores.slice";
 
@@ -38,98 +26,74 @@ export function needsDownload(record: ScoreRecord | undefined): boolean {
   return record?.syncState === "synced" && record.file?.baseRevision !== record.revision;
 }
 
-function getDeviceId({ device, dispatch, getState }: StoreContext): string {
-  const deviceId = getState().scores.deviceId ?? device.createId();
-  dispatch(setDeviceId(deviceId));
-  return deviceId;
+/** Returns the current record of `earlier`, if it is synced and still has the same file. */
+function findUnchangedRecord(state: RootState, earlier: ScoreRecord): ScoreRecord | undefined {
+  const record = selectScoreRecord(state, earlier.id);
+  return record?.syncState === "synced" && record.file === earlier.file ? record : undefined;
 }
 
-export function cancelScoreUploads(scoreId: string): AppThunk {
-  return (dispatch, getState) =>
-    selectOutboxItems(getState())
-      .filter((item) => item.kind === "score" && item.payload.scoreId === scoreId)
-      .forEach((item) => dispatch(removeItem(item.id)));
+/** True if the server once had the content of the file, and was restored from an older backup. */
+function isLostOnServer(
+  { file, confirmedSaveId }: ScoreRecord,
+  version: Schemas["ScoreVersionResponse"],
+): boolean {
+  const lacksOwnSave = confirmedSaveId !== undefined && confirmedSaveId !== version.lastSaveId;
+  return lacksOwnSave || version.revision < (file?.baseRevision ?? NO_REVISION);
 }
 
-/** Puts an edited score in the outbox, which holds one upload per score. */
-export function queueScoreUpload(scoreId: string): AppThunk {
-  return (dispatch, getState, { device }) => {
-    const record = selectScoreRecord(getState(), scoreId);
-    if (record?.syncState === "edited") {
-      dispatch(cancelScoreUploads(scoreId));
-      dispatch(enqueueItem({ id: device.createId(), kind: "score", payload: { scoreId } }));
-      dispatch(setRecord({ ...record, syncState: "queued" }));
-    }
-  };
-}
-
-export const scoreUploadHandler: OutboxHandler<OutboxPayloads["score"]> = {
-  async sendPayload({ scoreId }, context) {
-    const { dispatch, getState, http } = context;
-    const { score, record } = await runExclusive(scoreId, async () => ({
-      score: selectScoreRecord(getState(), scoreId) && (await dispatch(readScoreFile(scoreId))),
-      record: selectScoreRecord(getState(), scoreId),
-    }));
-    if (!score || !record?.file) {
-      return;
-    }
-    const response = await putScore(http, scoreId, {
-      ...record.file,
-      title: record.title,
-      updatedAt: record.updatedAt,
-      content: exportMusicXml(score),
-      staves: getStaffCount(score),
-      deviceId: getDeviceId(context),
+/** Uploads a synced score again if the server has lost it, and removes it if it was deleted. */
+function reconcileScore(earlier: ScoreRecord): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
+    const { id } = earlier;
+    const version = await fetchScoreVersion(http, id, dispatch(ensureDeviceId()));
+    await runExclusive(id, async () => {
+      const isReadable = await dispatch(recoverEdit(id));
+      const record = findUnchangedRecord(getState(), earlier);
+      if (!record) {
+        return;
+      }
+      if (record.file && isReadable && isLostOnServer(record, version)) {
+        // Without a base, the upload keeps another device's content as a copy.
+        const file = { ...record.file, baseRevision: NO_REVISION };
+        dispatch(setRecord({ ...record, file, syncState: "edited" }));
+      } else if (version.isDeleted || (version.revision === NO_REVISION && !record.file)) {
+        await dispatch(removeScoreFiles(id));
+      } else {
+        dispatch(setRecord({ ...record, revision: version.revision }));
+      }
     });
-    dispatch(confirmUpload(record.file.saveId, response));
-  },
-};
-
-function confirmUpload(saveId: string, response: Schemas["ScoreSaveResponse"]): AppThunk {
-  return (dispatch, getState) => {
-    const { score: summary, isCurrent, conflictCopy } = response;
-    const record = selectScoreRecord(getState(), summary.id);
-    if (record?.file?.saveId === saveId) {
-      const file = isCurrent ? { saveId, baseRevision: summary.revision } : record.file;
-      dispatch(setRecord({ ...record, file, syncState: "synced" }));
-      dispatch(mergeSummaries([summary]));
-    }
-    if (conflictCopy || !isCurrent) {
-      dispatch(postNotice({ messageKey: "scoreConflict" }));
-      dispatch(syncScores());
-    }
+    dispatch(queueScoreUpload(id));
   };
 }
 
-export const scoreDeletionHandler: OutboxHandler<OutboxPayloads["scoreDeletion"]> = {
-  sendPayload: ({ scoreId, baseRevision }, context) =>
-    sendScoreDeletion(context.http, scoreId, { baseRevision, deviceId: getDeviceId(context) }),
-};
-
-/** Replaces the file with the server's content, unless the score was edited or deleted meanwhile. */
-export function downloadScore(scoreId: string): AppThunk<Promise<void>> {
+function replaceScoreFile(earlier: ScoreRecord): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device, http }) => {
-    const { content, ...summary } = await fetchScore(http, scoreId);
-    await runExclusive(scoreId, async () => {
-      // Reading the old file, if there is one, reveals an edit that its record missed.
-      await Promise.allSettled([dispatch(readScoreFile(scoreId))]);
-      const record = selectScoreRecord(getState(), scoreId);
-      if (record?.syncState !== "synced" || summary.revision < record.revision) {
+    const { content, ...summary } = await fetchScore(http, earlier.id);
+    const { score } = await runInSlices(importMusicXmlInSteps(content));
+    await runExclusive(earlier.id, async () => {
+      const record = findUnchangedRecord(getState(), earlier);
+      if (!record || summary.revision < record.revision) {
         return;
       }
       const file = { saveId: device.createId(), baseRevision: summary.revision };
-      const score = { ...importMusicXml(content).score, title: summary.title };
-      await dispatch(writeScoreFile(scoreId, score, file.saveId));
+      await dispatch(writeScoreFile(record.id, { ...score, title: summary.title }, file.saveId));
       dispatch(setRecord({ ...record, file }));
       dispatch(mergeSummaries([summary]));
     });
   };
 }
 
-function listPendingDeletions(state: RootState): string[] {
-  return selectOutboxItems(state).flatMap((item) =>
-    item.kind === "scoreDeletion" ? item.payload.scoreId : [],
-  );
+/** Replaces the file of `record` with the server's content, unless it has changed meanwhile. */
+export function downloadScore(record: ScoreRecord): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    runExclusive(`download ${record.id}`, async () => {
+      if (findUnchangedRecord(getState(), record)?.file) {
+        await dispatch(reconcileScore(record));
+      }
+      if (findUnchangedRecord(getState(), record)) {
+        await dispatch(replaceScoreFile(record));
+      }
+    });
 }
 
 /** Updates the records from the server's list, then starts downloading what changed. */
@@ -145,13 +109,12 @@ export function refreshScores(): AppThunk<Promise<void>> {
     ]);
     dispatch(mergeSummaries(summaries.filter(({ id }) => !deletedIds.has(id))));
 
-    const listedIds = new Set(summaries.map(({ id }) => id));
-    for (const record of recordsBefore.filter(({ id }) => !listedIds.has(id))) {
-      await runExclusive(record.id, async () => {
-        if (record.syncState === "synced" && selectScoreRecord(getState(), record.id) === record) {
-          await dispatch(removeScoreFiles(record.id));
-        }
-      });
+    const listedRevisions = new Map(summaries.map(({ id, revision }) => [id, revision]));
+    for (const record of recordsBefore.filter(({ syncState }) => syncState === "synced")) {
+      const listedRevision = listedRevisions.get(record.id);
+      if (listedRevision === undefined || listedRevision < record.revision) {
+        await dispatch(reconcileScore(record));
+      }
     }
     void runExclusive("downloads", () => dispatch(downloadChangedScores()));
   };
@@ -160,8 +123,8 @@ export function refreshScores(): AppThunk<Promise<void>> {
 /** Makes every score available offline. Opening a score reports what failed here. */
 function downloadChangedScores(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    for (const { id } of selectScoreRecords(getState()).filter(needsDownload)) {
-      const error: unknown = await dispatch(downloadScore(id)).catch((cause: unknown) => cause);
+    for (const record of selectScoreRecords(getState()).filter(needsDownload)) {
+      const error: unknown = await dispatch(downloadScore(record)).catch((cause: unknown) => cause);
       if (isAxiosError(error) && toApiError(error).code !== "notFound") {
         return;
       }
@@ -170,7 +133,7 @@ function downloadChangedScores(): AppThunk<Promise<void>> {
 }
 
 /** A refresh in the background. The Scores screen runs its own, and shows its failure. */
-function syncScores(): AppThunk {
+export function syncScores(): AppThunk {
   return (dispatch, getState) => {
     if (selectIsOnline(getState())) {
       void Promise.allSettled([dispatch(refreshScores())]);
@@ -178,7 +141,10 @@ function syncScores(): AppThunk {
   };
 }
 
-/** Sends what an earlier run left unsent, and refreshes whenever the phone comes online. */
+/**
+ * Queues every unsent score, also one whose upload was refused or discarded, and refreshes
+ * whenever the phone comes online.
+ */
 export function startScoreSync({ device, dispatch, getState }: StoreContext): Unsubscribe {
   selectScoreRecords(getState()).forEach(({ id }) => dispatch(queueScoreUpload(id)));
   return device.connectivity.subscribe(() => dispatch(syncScores()));

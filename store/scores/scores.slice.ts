@@ -4,10 +4,13 @@ import type { ScoreSummary } from "@/types/resources";
 
 import type { UnsentWork } from "../unsentWork";
 
+/** Precedes every revision that the server gives. */
+export const NO_REVISION = 0;
+
 /** Identifies the content of a score's file on this phone. */
 export interface FileVersion {
   readonly saveId: string;
-  /** The server revision that the content derives from; 0 for a new score. */
+  /** The server revision that the content derives from, or `NO_REVISION`. */
   readonly baseRevision: number;
 }
 
@@ -18,8 +21,10 @@ export interface ScoreRecord extends Pick<
 > {
   /** Absent until the score has been downloaded. */
   file?: FileVersion;
-  /** An "edited" file is newer than the server's, and not yet in the outbox. */
-  syncState: "edited" | "queued" | "synced";
+  /** An "edited" file is one that the server has not confirmed, whether or not it is in the outbox. */
+  syncState: "edited" | "synced";
+  /** This phone's last save that the server confirmed. A restored backup can lack it. */
+  confirmedSaveId?: string;
 }
 
 interface ScoresState {

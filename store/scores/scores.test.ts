@@ -3,13 +3,14 @@ import { createProfile } from "@/test/factories/accounts";
 import { formatVoice } from "@/test/factories/editing";
 import { createScore as buildScore } from "@/test/factories/scores";
 import { createFakeDevice } from "@/test/fakes/fakeDevice";
-import { FakeServer } from "@/test/fakes/fakeServer";
+import { failWith, FakeServer } from "@/test/fakes/fakeServer";
 import { openTestStore } from "@/test/openTestStore";
 
 import { startAutosave } from "./autosave";
-import { createScore, deleteScore, openScore, saveScore } from "./scores";
+import { createScore, deleteScore, openScore, renameScore, saveScore } from "./scores";
 import { selectScoreRecords } from "./scores.slice";
 import { refreshScores } from "./scoreSync";
+import { removeItem, selectOutboxItems } from "../outbox/outbox.slice";
 
 const SCORE_ID = "score-1";
 const [ORIGINAL, EDITED, REMOTE] = ["C4/1", "D4/1", "E4/1"].map((voice) => buildScore([[voice]]));
@@ -24,9 +25,16 @@ let device;
 let server;
 let opened;
 let serverScores;
+let serverVersion;
 
 function setServerScore(score, revision) {
   serverScores = [{ ...SUMMARY, revision, content: exportMusicXml(score) }];
+  serverVersion = { revision, isDeleted: false, lastSaveId: null };
+}
+
+function deleteServerScore() {
+  serverScores = [];
+  serverVersion.isDeleted = true;
 }
 
 async function restartApp(user) {
@@ -61,6 +69,7 @@ beforeEach(async () => {
   server = new FakeServer({
     "GET /scores": () => serverScores,
     [`GET /scores/${SCORE_ID}`]: () => serverScores[0],
+    [`GET /scores/${SCORE_ID}/version`]: () => serverVersion,
     [`PUT /scores/${SCORE_ID}`]: () => ({ score: { ...SUMMARY, revision: 9 }, isCurrent: true }),
   });
   opened = undefined;
@@ -91,6 +100,15 @@ describe("autosave", () => {
 
     expect(opened.store.getState().notices.latest).toEqual({ messageKey: "writeFailed" });
     expect(await readVoice()).toBe("C4/1");
+  });
+
+  it("uploads nothing after a failed write", async () => {
+    const autosave = await startEditing();
+    jest.spyOn(device.fileStorage, "setItem").mockRejectedValue(new Error("disk full"));
+
+    await runThunk(autosave.flushEdits);
+
+    expect(server.listRequests(`PUT /scores/${SCORE_ID}`)).toEqual([]);
   });
 
   it("sends the revision that the editor opened, although a later one was downloaded", async () => {
@@ -146,7 +164,7 @@ it("downloads a change from another device", async () => {
 });
 
 it("removes a score that another device deleted", async () => {
-  serverScores = [];
+  deleteServerScore();
 
   await runThunk(refreshScores());
 
@@ -155,11 +173,68 @@ it("removes a score that another device deleted", async () => {
 
 it("keeps an edited score that another device deleted", async () => {
   await runThunk(saveScore(SCORE_ID, { score: EDITED, baseRevision: 1 }));
-  serverScores = [];
+  deleteServerScore();
 
   await runThunk(refreshScores());
 
   expect(await readVoice()).toBe("D4/1");
+});
+
+it("uploads a score again that a restored server does not know", async () => {
+  serverScores = [];
+  serverVersion.revision = 0;
+
+  await runThunk(refreshScores());
+
+  expect(server.listRequests(`PUT /scores/${SCORE_ID}`)).toMatchObject([
+    { body: { content: exportMusicXml(ORIGINAL) } },
+  ]);
+});
+
+it("uploads a score again of which a restored server has a lower revision", async () => {
+  setServerScore(REMOTE, 2);
+  await runThunk(refreshScores());
+  setServerScore(ORIGINAL, 1);
+
+  await runThunk(refreshScores());
+
+  expect(server.listRequests(`PUT /scores/${SCORE_ID}`)).toMatchObject([
+    { body: { content: exportMusicXml(REMOTE), baseRevision: 0 } },
+  ]);
+});
+
+it.each([
+  ["refused", failWith(403, "forbidden")],
+  ["discarded", failWith(413)],
+])("syncs at the next launch a score whose upload was %s", async (_, failUpload) => {
+  jest.spyOn(server.handlers, `PUT /scores/${SCORE_ID}`).mockImplementationOnce(failUpload);
+  await runThunk(renameScore(SCORE_ID, "Renamed"));
+  selectOutboxItems(opened.store.getState()).forEach(({ id }) =>
+    opened.store.dispatch(removeItem(id)),
+  );
+
+  await restartApp();
+
+  expect(selectScoreRecords(opened.store.getState())).toMatchObject([
+    { syncState: "synced", revision: 9 },
+  ]);
+});
+
+describe("with a corrupt score file", () => {
+  beforeEach(() => device.fileStorage.setItem(`student-1/scores/${SCORE_ID}.score`, "id\n{"));
+
+  it("opens the other scores", async () => {
+    device.connectivity.setValue(false);
+    const otherId = await runThunk(createScore(EDITED));
+
+    await restartApp();
+
+    expect(await readVoice(otherId)).toBe("D4/1");
+  });
+
+  it("downloads that score again", async () => {
+    expect(await readVoice()).toBe("C4/1");
+  });
 });
 
 it("does not list a score whose deletion is still queued", async () => {

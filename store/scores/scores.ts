@@ -8,11 +8,13 @@ import {
   readPreviewFile,
   readScoreFile,
   recordEdit,
+  recoverEdit,
   removeScoreFiles,
   writeScoreFile,
 } from "./scoreFiles";
-import { selectScoreRecord, selectScoreRecords } from "./scores.slice";
-import { cancelScoreUploads, downloadScore, needsDownload, queueScoreUpload } from "./scoreSync";
+import { cancelScoreUploads, queueScoreUpload } from "./scoreQueue";
+import { NO_REVISION, selectScoreRecord, selectScoreRecords, setRecord } from "./scores.slice";
+import { downloadScore, needsDownload } from "./scoreSync";
 
 export const MAX_TITLE_LENGTH = 120;
 /** After this time an outdated file opens instead of its download. */
@@ -29,11 +31,25 @@ export function saveScore(
   scoreId: string,
   { score, baseRevision }: OpenedScore,
 ): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { device }) =>
+  return (dispatch, getState, { device, flushState }) =>
     runExclusive(scoreId, async () => {
       const saveId = device.createId();
-      await dispatch(writeScoreFile(scoreId, score, saveId));
+      const record = selectScoreRecord(getState(), scoreId);
+      if (record?.syncState === "synced") {
+        // Stored before the file, so that the launch after a crash still uploads the edit.
+        dispatch(setRecord({ ...record, syncState: "edited" }));
+        await flushState();
+      }
+      try {
+        await dispatch(writeScoreFile(scoreId, score, saveId));
+      } catch (error) {
+        if (record) {
+          dispatch(setRecord(record));
+        }
+        throw error;
+      }
       dispatch(recordEdit(scoreId, score, { saveId, baseRevision }));
+      await flushState();
     });
 }
 
@@ -42,7 +58,7 @@ export function createScore(score: Score): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { device }) => {
     const scoreId = device.createId();
     const title = [...score.title.trim()].slice(0, MAX_TITLE_LENGTH).join("");
-    await dispatch(saveScore(scoreId, { score: { ...score, title }, baseRevision: 0 }));
+    await dispatch(saveScore(scoreId, { score: { ...score, title }, baseRevision: NO_REVISION }));
     dispatch(queueScoreUpload(scoreId));
     return scoreId;
   };
@@ -65,11 +81,11 @@ export function openScore(scoreId: string): AppThunk<Promise<OpenedScore>> {
     const readFile = (): Promise<OpenedScore> =>
       runExclusive(scoreId, async () => ({
         score: await dispatch(readScoreFile(scoreId)),
-        baseRevision: selectScoreRecord(getState(), scoreId)?.file?.baseRevision ?? 0,
+        baseRevision: selectScoreRecord(getState(), scoreId)?.file?.baseRevision ?? NO_REVISION,
       }));
     const record = selectScoreRecord(getState(), scoreId);
     if (record?.file && needsDownload(record)) {
-      await waitUntilSettled(dispatch(downloadScore(scoreId)), UPDATE_TIMEOUT_MS);
+      await waitUntilSettled(dispatch(downloadScore(record)), UPDATE_TIMEOUT_MS);
     }
     try {
       return await readFile();
@@ -77,7 +93,7 @@ export function openScore(scoreId: string): AppThunk<Promise<OpenedScore>> {
       if (record?.syncState !== "synced") {
         throw error;
       }
-      await dispatch(downloadScore(scoreId));
+      await dispatch(downloadScore(record));
       return readFile();
     }
   };
@@ -106,7 +122,7 @@ export function duplicateScore(scoreId: string, title: string): AppThunk<Promise
 export function deleteScore(scoreId: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { device }) =>
     runExclusive(scoreId, async () => {
-      const baseRevision = selectScoreRecord(getState(), scoreId)?.revision ?? 0;
+      const baseRevision = selectScoreRecord(getState(), scoreId)?.revision ?? NO_REVISION;
       const payload = { scoreId, baseRevision };
       dispatch(cancelScoreUploads(scoreId));
       dispatch(enqueueItem({ id: device.createId(), kind: "scoreDeletion", payload }));
@@ -119,8 +135,7 @@ export function removeSyncedScoreFiles(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     for (const { id } of selectScoreRecords(getState())) {
       await runExclusive(id, async () => {
-        // Reading the file reveals an edit that its record missed.
-        await Promise.allSettled([dispatch(readScoreFile(id))]);
+        await dispatch(recoverEdit(id));
         if (selectScoreRecord(getState(), id)?.syncState === "synced") {
           await dispatch(removeScoreFiles(id));
         }

@@ -1,3 +1,5 @@
+import { strToU8, zipSync } from "fflate";
+
 /** Builds a one-part file as another program would, from the content of each `<measure>`. */
 export function createMusicXml(measures, { header = "", divisions = 1, attributes = "" } = {}) {
   const opening = `<attributes><divisions>${divisions}</divisions>${attributes}</attributes>`;
@@ -20,4 +22,13 @@ export function createNoteXml(pitchName, duration, extraXml = "") {
 
 export function createBackupXml(duration) {
   return `<backup><duration>${duration}</duration></backup>`;
+}
+
+export function createArchive(content, path = "score.xml") {
+  const container = `<container><rootfiles><rootfile full-path="${path}"/></rootfiles></container>`;
+  const entries = {
+    [path]: new Uint8Array(Buffer.from(content)),
+    "META-INF/container.xml": strToU8(container),
+  };
+  return Buffer.from(zipSync(entries, { level: 1 }));
 }

@@ -44,6 +44,7 @@ class FakeSignal {
 
 export function createFakeDevice() {
   return {
+    clearDocumentCache: async () => undefined,
     connectivity: new FakeSignal(true),
     createId: randomUUID,
     // A socket that never opens.

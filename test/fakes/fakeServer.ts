@@ -41,6 +41,10 @@ export class FakeServer {
     return this.requests.filter((request) => request.route === route);
   }
 
+  findHandler(route) {
+    return this.handlers[route] ?? failWith(404, "notFound");
+  }
+
   async handleRequest(config) {
     const request = {
       route: `${config.method.toUpperCase()} ${config.url}`,
@@ -49,7 +53,7 @@ export class FakeServer {
       authorization: config.headers.Authorization,
     };
     this.requests.push(request);
-    const handler = this.handlers[request.route] ?? failWith(404, "notFound");
+    const handler = this.findHandler(request.route);
     try {
       return { status: 200, data: await handler(request), headers: {}, config };
     } catch (error) {

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import CardList from "@/components/common/CardList";
 import InlineNotice from "@/components/common/InlineNotice";
 import QueryView from "@/components/common/QueryView";
+import Skeleton from "@/components/common/Skeleton";
 import FileRow from "@/components/homework/FileRow";
 import { useImportedScore } from "@/hooks/homework/useImportedScore";
 import { useGetSubmissionQuery } from "@/services/homework.service";
@@ -18,13 +19,16 @@ type SubmittedWorkProps = { summary: SubmissionSummary };
 export default function SubmittedWork({ summary: { id, file } }: SubmittedWorkProps): ReactNode {
   const { t } = useTranslation("homework");
   const query = useGetSubmissionQuery(file ? skipToken : id);
-  const score = useImportedScore(query.currentData?.scoreContent);
+  const { score, isImporting } = useImportedScore(query.currentData?.scoreContent);
   if (file) {
     return (
       <CardList>
         <FileRow file={file} />
       </CardList>
     );
+  }
+  if (isImporting) {
+    return <Skeleton />;
   }
   return (
     <QueryView query={query} errorTitle={t("work.scoreFailed")}>

@@ -11,6 +11,7 @@ import IconButton from "@/components/common/IconButton";
 import InlineNotice from "@/components/common/InlineNotice";
 import OfflineBanner from "@/components/common/OfflineBanner";
 import ScrollContent from "@/components/common/ScrollContent";
+import Skeleton from "@/components/common/Skeleton";
 import TextField from "@/components/common/TextField";
 import FileRow from "@/components/homework/FileRow";
 import SubmissionPill from "@/components/homework/SubmissionPill";
@@ -63,6 +64,16 @@ export default function CorrectionWorkspace({
     returnCorrection(mark, onReturned);
   }
 
+  if (correction.isImporting) {
+    return (
+      <>
+        <AppBar title={submission.student.displayName} subtitle={subtitle} onBack={onClose} />
+        <ScrollContent>
+          <Skeleton />
+        </ScrollContent>
+      </>
+    );
+  }
   const fields = (
     <>
       <MarkStepper

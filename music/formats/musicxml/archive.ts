@@ -4,6 +4,7 @@ import { Unzip, UnzipInflate } from "fflate";
 
 import { checkScoreSize, ImportError } from "./importError";
 import { findChild, parseXml } from "./read/xmlTree";
+import type { Steps } from "../../steps";
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const CONTAINER_PATH = "META-INF/container.xml";
@@ -15,18 +16,18 @@ export function isArchive(bytes: Uint8Array): boolean {
 }
 
 /** Returns the bytes of the score that the archive's container names first. */
-export function extractScore(archive: Uint8Array): Uint8Array {
-  const containerText = legacyHookDecode(extractEntry(archive, CONTAINER_PATH));
-  const container = findChild(parseXml(containerText), "container");
+export function* extractScore(archive: Uint8Array): Steps<Uint8Array> {
+  const containerText = legacyHookDecode(yield* extractEntry(archive, CONTAINER_PATH));
+  const container = findChild(yield* parseXml(containerText), "container");
   const path = findChild(findChild(container, "rootfiles"), "rootfile")?.attributes["full-path"];
   if (!path) {
     throw new ImportError("invalidArchive");
   }
-  return extractEntry(archive, path);
+  return yield* extractEntry(archive, path);
 }
 
 /** Counts the inflated bytes, because the size in the archive's header can be false. */
-function extractEntry(archive: Uint8Array, path: string): Uint8Array {
+function* extractEntry(archive: Uint8Array, path: string): Steps<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   let isComplete = false;
@@ -50,6 +51,7 @@ function extractEntry(archive: Uint8Array, path: string): Uint8Array {
   try {
     for (let start = 0; start < archive.length && !isComplete; start += INPUT_CHUNK_BYTES) {
       unzip.push(archive.subarray(start, start + INPUT_CHUNK_BYTES));
+      yield;
     }
   } catch (error) {
     throw error instanceof ImportError ? error : new ImportError("invalidArchive");

@@ -6,6 +6,7 @@ import { layoutMeasure } from "../../engraving/measure/layoutMeasure";
 import { getMeasureNumber } from "../../engraving/systemPlan";
 import type { Measure, Part, Score } from "../../score/model";
 import { listPartStaves } from "../../score/parts";
+import { mapInSteps, runSteps, type Steps } from "../../steps";
 import { escapeMarkup } from "../markup";
 
 const PROLOG =
@@ -27,13 +28,17 @@ interface CacheEntry extends MeasureContext {
 const measureCache = new WeakMap<Measure, CacheEntry>();
 
 /** Writes MusicXML 4.0 from which `importMusicXml` restores `score` exactly. */
-export function exportMusicXml(
+export function exportMusicXml(score: Score, options?: ExportOptions): string {
+  return runSteps(exportMusicXmlInSteps(score, options));
+}
+
+export function* exportMusicXmlInSteps(
   score: Score,
   { includesEngraving = false }: ExportOptions = {},
-): string {
+): Steps<string> {
   const { measures, parts } = score;
-  const ticksPerDivision = computeTicksPerDivision(measures);
-  const xmlByMeasure = measures.map((measure, index) => {
+  const ticksPerDivision = yield* computeTicksPerDivision(measures);
+  const xmlByMeasure = yield* mapInSteps(measures, (measure, index) => {
     const previous = measures[index - 1];
     const next = measures[index + 1];
     const layout = includesEngraving ? layoutMeasure(measure, previous) : undefined;

@@ -1,26 +1,21 @@
-import { strToU8, zipSync } from "fflate";
-
-import { createBackupXml, createMusicXml, createNoteXml } from "@/test/factories/musicXml";
+import {
+  createArchive,
+  createBackupXml,
+  createMusicXml,
+  createNoteXml,
+} from "@/test/factories/musicXml";
 
 import { importMusicXmlFile } from "./importFile";
 import { importMusicXml } from "./importMusicXml";
+import { runSteps } from "../../steps";
 
 const NOTE = createNoteXml("C4", 4);
 const XML = createMusicXml([NOTE], { header: "<movement-title>Chœur</movement-title>" });
 const OVERSIZED_XML = XML + " ".repeat(11 * 1024 * 1024);
 const UNCOMPRESSED_SIZE_OFFSET = 22;
 
-function createArchive(content, path = "score.xml") {
-  const container = `<container><rootfiles><rootfile full-path="${path}"/></rootfiles></container>`;
-  const entries = {
-    [path]: new Uint8Array(Buffer.from(content)),
-    "META-INF/container.xml": strToU8(container),
-  };
-  return Buffer.from(zipSync(entries, { level: 1 }));
-}
-
 function importFile(content) {
-  return importMusicXmlFile(new Uint8Array(Buffer.from(content)), "Minuet in G.musicxml");
+  return runSteps(importMusicXmlFile(new Uint8Array(Buffer.from(content)), "Minuet in G.musicxml"));
 }
 
 function matchRefusal(code, details = {}) {

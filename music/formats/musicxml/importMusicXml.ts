@@ -7,6 +7,7 @@ import { normalizeText } from "./read/text";
 import type { ImportContext } from "./read/types";
 import { findChild, getChildText, listChildren, parseXml, type XmlElement } from "./read/xmlTree";
 import type { Score } from "../../score/model";
+import { runSteps, type Steps } from "../../steps";
 
 const ROOT_NAMES = ["score-partwise", "score-timewise"];
 
@@ -17,7 +18,11 @@ export interface ImportResult {
 
 /** Throws `ImportError` if `text` is malformed, past a limit, or has a note that cannot be kept. */
 export function importMusicXml(text: string): ImportResult {
-  const root = parseRoot(text);
+  return runSteps(importMusicXmlInSteps(text));
+}
+
+export function* importMusicXmlInSteps(text: string): Steps<ImportResult> {
+  const root = yield* parseRoot(text);
   const identification = findChild(root, "identification");
   const conventionField = findChild(identification, "miscellaneous")?.children.find(
     ({ attributes }) => attributes.name === FIGURE_CONVENTION_FIELD,
@@ -25,7 +30,7 @@ export function importMusicXml(text: string): ImportResult {
   const software = listChildren(findChild(identification, "encoding"), "software");
   const isNative = software.length === 1 && software[0]?.text === SOFTWARE_NAME;
   const context: ImportContext = { isNative, omissions: new Set() };
-  const parts = readParts(root, context);
+  const parts = yield* readParts(root, context);
   const composer = readComposer(root, context);
   const score: Score = {
     title: readTitle(root, context),
@@ -34,15 +39,15 @@ export function importMusicXml(text: string): ImportResult {
     parts: parts.map(({ name, state: { staffCount, transposition } }) =>
       transposition ? { name, staffCount, transposition } : { name, staffCount },
     ),
-    measures: buildMeasures(parts, context),
+    measures: yield* buildMeasures(parts, context),
   };
   return { score, omissions: OMISSIONS.filter((omission) => context.omissions.has(omission)) };
 }
 
-function parseRoot(text: string): XmlElement {
+function* parseRoot(text: string): Steps<XmlElement> {
   checkScoreSize(text.length);
   const xml = text.trimStart();
-  const topLevelElements = xml.startsWith("<") ? parseXml(xml).children : [];
+  const topLevelElements = xml.startsWith("<") ? (yield* parseXml(xml)).children : [];
   const root = topLevelElements.find(({ name }) => ROOT_NAMES.includes(name));
   if (!root) {
     throw new ImportError("notMusicXml");

@@ -1,15 +1,7 @@
-import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import type { FileSharing, FileViewer, SharedFile } from "./types";
-
-/** Returns the file's URI. It stays in the cache, because the receiving app may read it later. */
-function writeCacheFile({ name, content }: SharedFile): string {
-  const file = new File(Paths.cache, "shared", name);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(content);
-  return file.uri;
-}
+import { writeCacheFile } from "./documentCache";
+import type { FileSharing, FileViewer } from "./types";
 
 export const fileSharing: FileSharing = {
   async shareFile(file) {

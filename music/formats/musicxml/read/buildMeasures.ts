@@ -10,6 +10,7 @@ import type { Ticks } from "../../../score/duration";
 import { createMeasureRest } from "../../../score/events";
 import type { Annotation, Measure, ScoreEvent, StaffMeasure } from "../../../score/model";
 import { getFullMeasureTicks, isSameTimeSignature } from "../../../score/timeSignature";
+import { mapInSteps, type Steps } from "../../../steps";
 import { runInMeasure } from "../importError";
 
 /** Every part has the same number of measures. */
@@ -19,18 +20,24 @@ export interface DraftPart {
   readonly measures: readonly DraftMeasure[];
 }
 
-export function buildMeasures(parts: readonly DraftPart[], context: ImportContext): Measure[] {
+export function* buildMeasures(
+  parts: readonly DraftPart[],
+  context: ImportContext,
+): Steps<Measure[]> {
   const draftsByMeasure = getItem(parts, 0).measures.map((_, measureIndex) =>
     parts.map((part) => getItem(part.measures, measureIndex)),
   );
   const measureTicks = draftsByMeasure.map(computeMeasureTicks);
-  const staves = parts.flatMap((part) => buildStaves(part, measureTicks));
+  const staves: StaffMeasure[][] = [];
+  for (const part of parts) {
+    staves.push(...(yield* buildStaves(part, measureTicks)));
+  }
   const barlineFields = readBarlines(
     draftsByMeasure.map((drafts) => drafts.find(({ barlines }) => barlines[0])?.barlines ?? []),
     context,
   );
 
-  return draftsByMeasure.map((drafts, measureIndex) => {
+  return yield* mapInSteps(draftsByMeasure, (drafts, measureIndex) => {
     const { timeSignature } = getItem(drafts, 0);
     if (drafts.some((draft) => !isSameTimeSignature(draft.timeSignature, timeSignature))) {
       context.omissions.add("timeSignatures");
@@ -57,9 +64,13 @@ function computeMeasureTicks(drafts: readonly DraftMeasure[]): Ticks {
 }
 
 /** Returns the measures of each staff of a part. */
-function buildStaves({ measures, state }: DraftPart, ticks: readonly Ticks[]): StaffMeasure[][] {
-  return rankVoices(measures, state).map((voiceIndices, staffIndex) => {
-    const assignments = measures.map(({ number, events }) => {
+function* buildStaves(
+  { measures, state }: DraftPart,
+  ticks: readonly Ticks[],
+): Steps<StaffMeasure[][]> {
+  const staves: StaffMeasure[][] = [];
+  for (const [staffIndex, voiceIndices] of rankVoices(measures, state).entries()) {
+    const assignments = yield* mapInSteps(measures, ({ number, events }) => {
       // Other programs pad their voices with hidden rests, which would count as further voices.
       const staffEvents = events.filter(
         (event) =>
@@ -69,12 +80,14 @@ function buildStaves({ measures, state }: DraftPart, ticks: readonly Ticks[]): S
       return runInMeasure(number, () => assignVoices(staffEvents, voiceIndices));
     });
     const voiceCount = Math.max(...assignments.map((voices) => voices.length));
-    const builtVoices = Array.from({ length: voiceCount }, (_, voiceIndex) => {
-      const draftsByMeasure = assignments.map((voices) => voices[voiceIndex] ?? []);
-      return buildVoice(draftsByMeasure, ticks, state);
-    });
+    const draftVoices = Array.from({ length: voiceCount }, (_, voiceIndex) =>
+      assignments.map((voices) => voices[voiceIndex] ?? []),
+    );
+    const builtVoices = yield* mapInSteps(draftVoices, (drafts) =>
+      buildVoice(drafts, ticks, state),
+    );
 
-    return measures.map((measure, index) => {
+    const staffMeasures = yield* mapInSteps(measures, (measure, index) => {
       const measureTicks = getItem(ticks, index);
       const voices = getItem(assignments, index).map(
         (_, voiceIndex) => builtVoices[voiceIndex]?.[index] ?? [],
@@ -92,7 +105,9 @@ function buildStaves({ measures, state }: DraftPart, ticks: readonly Ticks[]): S
         : findReversedVoices(getItem(assignments, index));
       return reversedVoiceIndices?.length ? { ...staff, reversedVoiceIndices } : staff;
     });
-  });
+    staves.push(staffMeasures);
+  }
+  return staves;
 }
 
 function buildStaffMeasure(

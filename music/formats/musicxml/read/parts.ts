@@ -2,13 +2,14 @@ import { DEFAULT_KEY, DEFAULT_TIME_SIGNATURE } from "./attributes";
 import type { DraftPart } from "./buildMeasures";
 import { MeasureReader } from "./measureReader";
 import { normalizeText } from "./text";
-import type { ImportContext, PartState } from "./types";
+import type { DraftMeasure, ImportContext, PartState } from "./types";
 import { findChild, listChildren, parseInteger, type XmlElement } from "./xmlTree";
 import { getItem, getLastItem, groupBy } from "../../../arrays";
 import { CLEFS } from "../../../score/clef";
 import { TICKS_PER_QUARTER } from "../../../score/duration";
 import { MAX_MEASURE_COUNT, MAX_STAFF_COUNT } from "../../../score/limits";
 import { listPartStaves } from "../../../score/parts";
+import type { Steps } from "../../../steps";
 import { ImportError, runInMeasure } from "../importError";
 
 const EMPTY_MEASURE: XmlElement = { name: "measure", attributes: {}, children: [], text: "" };
@@ -23,7 +24,7 @@ export interface NamedPart extends DraftPart {
 }
 
 /** Checks the limits on measures and staves before it reads any note. */
-export function readParts(root: XmlElement, context: ImportContext): NamedPart[] {
+export function* readParts(root: XmlElement, context: ImportContext): Steps<NamedPart[]> {
   const sources = listPartSources(root).filter(({ measures }) => measures.length > 0);
   if (sources.length === 0) {
     throw new ImportError("noMeasures");
@@ -45,15 +46,21 @@ export function readParts(root: XmlElement, context: ImportContext): NamedPart[]
     throw new ImportError("tooManyStaves");
   }
 
-  return parts.map(({ name, staffCount, start }, partIndex) => {
+  const namedParts: NamedPart[] = [];
+  for (const [partIndex, { name, staffCount, start }] of parts.entries()) {
     const state = createPartState(staffCount, context);
-    const measures = Array.from({ length: measureCount }, (_, measureIndex) => {
+    const measures: DraftMeasure[] = [];
+    for (let measureIndex = 0; measureIndex < measureCount; measureIndex++) {
       const element = getItem(sources, partIndex).measures[measureIndex] ?? EMPTY_MEASURE;
       const number = element.attributes.number ?? String(measureIndex + 1);
-      return runInMeasure(number, () => new MeasureReader(number, state).readMeasure(element));
-    });
-    return { name, state, firstStaffIndex: start, measures };
-  });
+      measures.push(
+        runInMeasure(number, () => new MeasureReader(number, state).readMeasure(element)),
+      );
+      yield;
+    }
+    namedParts.push({ name, state, firstStaffIndex: start, measures });
+  }
+  return namedParts;
 }
 
 function listPartSources(root: XmlElement): PartSource[] {

@@ -1,9 +1,16 @@
 import { SaxesParser } from "saxes";
 
+import type { Steps } from "../../../steps";
 import { ImportError } from "../importError";
 
 /** MusicXML nests about ten elements deep. */
 const MAX_DEPTH = 32;
+/** Bounds the memory of the tree. MusicXML has about 55,000 elements and attributes per MB. */
+const MAX_NODE_COUNT = 750_000;
+const MAX_ATTRIBUTE_COUNT = 100;
+const CHUNK_LENGTH = 8_192;
+/** Most elements share this, because the parser's own empty dictionaries are large. */
+const NO_ATTRIBUTES = {};
 
 /** A processing instruction is an element too: its target is the name and its body the text. */
 export interface XmlElement {
@@ -14,14 +21,24 @@ export interface XmlElement {
 }
 
 /** Returns the document node. The parser loads no DTD and expands no custom entity. */
-export function parseXml(text: string): XmlElement {
-  const document: XmlElement = { name: "", attributes: {}, children: [], text: "" };
+export function* parseXml(text: string): Steps<XmlElement> {
+  const document: XmlElement = { name: "", attributes: NO_ATTRIBUTES, children: [], text: "" };
   const ancestors: XmlElement[] = [];
   let current = document;
+  let nodeCount = 0;
+  let attributeCount = 0;
 
   const parser = new SaxesParser();
-  parser.on("opentag", ({ name, attributes }) => {
-    const element: XmlElement = { name, attributes, children: [], text: "" };
+  parser.on("attribute", () => {
+    if (++attributeCount > MAX_ATTRIBUTE_COUNT) {
+      throw new ImportError("notMusicXml");
+    }
+  });
+  parser.on("opentag", (tag) => {
+    const attributes = attributeCount > 0 ? { ...tag.attributes } : NO_ATTRIBUTES;
+    const element: XmlElement = { name: tag.name, attributes, children: [], text: "" };
+    nodeCount += 1 + attributeCount;
+    attributeCount = 0;
     current.children.push(element);
     if (ancestors.push(current) > MAX_DEPTH) {
       throw new ImportError("notMusicXml");
@@ -31,14 +48,22 @@ export function parseXml(text: string): XmlElement {
   parser.on("closetag", () => (current = ancestors.pop() ?? document));
   parser.on("text", (content) => (current.text += content));
   parser.on("cdata", (content) => (current.text += content));
-  parser.on("processinginstruction", ({ target, body }) =>
-    current.children.push({ name: target, attributes: {}, children: [], text: body }),
-  );
+  parser.on("processinginstruction", ({ target, body }) => {
+    nodeCount++;
+    current.children.push({ name: target, attributes: NO_ATTRIBUTES, children: [], text: body });
+  });
   parser.on("error", () => {
     throw new ImportError("malformedXml", { lineNumber: parser.line });
   });
-  // Much of a typical file is indentation, and a regular expression skips it faster.
-  parser.write(text.replace(/\n[ \t]+</g, "\n<")).close();
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    // Much of a typical file is indentation, and a regular expression skips it faster.
+    parser.write(text.slice(start, start + CHUNK_LENGTH).replace(/\n[ \t]+</g, "\n<"));
+    if (nodeCount > MAX_NODE_COUNT) {
+      throw new ImportError("fileTooLarge");
+    }
+    yield;
+  }
+  parser.close();
   return document;
 }
 

@@ -1,11 +1,13 @@
 import { type Ticks, TICKS_PER_QUARTER } from "../../../score/duration";
 import type { Measure } from "../../../score/model";
+import { mapInSteps, type Steps } from "../../../steps";
 
 const divisorCache = new WeakMap<Measure, Ticks>();
 
 /** Returns the longest unit in which every duration and offset of `measures` is an integer. */
-export function computeTicksPerDivision(measures: readonly Measure[]): Ticks {
-  return measures.map(getMeasureDivisor).reduce(computeGcd, TICKS_PER_QUARTER);
+export function* computeTicksPerDivision(measures: readonly Measure[]): Steps<Ticks> {
+  const divisors = yield* mapInSteps(measures, getMeasureDivisor);
+  return divisors.reduce(computeGcd, TICKS_PER_QUARTER);
 }
 
 function getMeasureDivisor(measure: Measure): Ticks {
