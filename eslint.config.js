@@ -18,6 +18,30 @@ const LAYERS = [
 const TOOLING_DIRECTORIES = ["dev", "test", "bench", "scripts"];
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**"];
 
+// What tsconfig.json's `lib` and Node's types declare, but Hermes with Expo's runtime lacks.
+const MISSING_GLOBALS = [
+  "Buffer",
+  "crypto",
+  "document",
+  "DOMParser",
+  "FinalizationRegistry",
+  "indexedDB",
+  "localStorage",
+  "SharedArrayBuffer",
+  "WebAssembly",
+  "window",
+  "Worker",
+];
+const MISSING_INTL_MEMBERS = [
+  "DisplayNames",
+  "ListFormat",
+  "Locale",
+  "RelativeTimeFormat",
+  "Segmenter",
+  "supportedValuesOf",
+];
+const HERMES_MESSAGE = "It is not available on Hermes.";
+
 const importZones = [
   ...LAYERS.map((layer, index) => ({
     target: layer,
@@ -64,6 +88,26 @@ module.exports = defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "import/no-restricted-paths": ["error", { zones: importZones }],
+    },
+  },
+  {
+    files: ["index.ts", ...[...LAYERS, "modules"].map((layer) => `${layer}/**/*.{ts,tsx}`)],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+        { name: "TextDecoder", message: "Expo's decodes only UTF-8; use @exodus/bytes." },
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_INTL_MEMBERS.map((property) => ({
+          object: "Intl",
+          property,
+          message: HERMES_MESSAGE,
+        })),
+        { property: "toSorted", message: HERMES_MESSAGE },
+      ],
     },
   },
   {

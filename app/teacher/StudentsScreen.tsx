@@ -19,6 +19,7 @@ export default function StudentsScreen(): ReactNode {
   const pendingQuery = useListPendingSubmissionsQuery();
   const refreshScreen = useScreenRefresh([studentsQuery, pendingQuery]);
   const [isSearching, setIsSearching] = useState(false);
+  const StudentsView = isSearching ? StudentSearch : ClassRoster;
   return (
     <Screen>
       <AppBar title={t("common:tabs.students")}>
@@ -30,17 +31,15 @@ export default function StudentsScreen(): ReactNode {
         />
       </AppBar>
       <OfflineBanner query={studentsQuery} />
-      <ScrollContent onRefresh={refreshScreen}>
-        <QueryView query={studentsQuery} errorTitle={t("loadFailed")}>
-          {(students) =>
-            isSearching ? (
-              <StudentSearch students={students} />
-            ) : (
-              <ClassRoster students={students} />
-            )
-          }
-        </QueryView>
-      </ScrollContent>
+      {studentsQuery.currentData ? (
+        <StudentsView students={studentsQuery.currentData} onRefresh={refreshScreen} />
+      ) : (
+        <ScrollContent onRefresh={refreshScreen}>
+          <QueryView query={studentsQuery} errorTitle={t("loadFailed")}>
+            {() => null}
+          </QueryView>
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

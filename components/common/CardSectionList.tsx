@@ -8,8 +8,14 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 
 import SectionHeader from "./SectionHeader";
 
-type Section<Item> = { title: string; items: readonly Item[] };
-type Cell<Item> = { key: string; item: Item; title: string | undefined; isLast: boolean };
+type Section<Item> = { title?: string; items: readonly Item[] };
+type Cell<Item> = {
+  key: string;
+  item: Item;
+  title: string | undefined;
+  isFirst: boolean;
+  isLast: boolean;
+};
 
 type CardSectionListProps<Item> = {
   sections: readonly Section<Item>[];
@@ -21,7 +27,7 @@ type CardSectionListProps<Item> = {
   onRefresh: () => PromiseLike<unknown>;
 };
 
-/** A screen's virtualised body: a titled card of rows for each section that has items. */
+/** A screen's virtualised body: a card of rows for each section that has items. */
 export default function CardSectionList<Item>({
   sections,
   getKey,
@@ -38,6 +44,7 @@ export default function CardSectionList<Item>({
       key: getKey(item),
       item,
       title: index === 0 ? title : undefined,
+      isFirst: index === 0,
       isLast: index === items.length - 1,
     })),
   );
@@ -53,10 +60,10 @@ export default function CardSectionList<Item>({
       <FlashList
         data={cells}
         keyExtractor={({ key }) => key}
-        renderItem={({ item: { item, title, isLast } }) => (
-          <View style={title !== undefined && styles.section}>
+        renderItem={({ item: { item, title, isFirst, isLast } }) => (
+          <View style={isFirst && styles.section}>
             {title !== undefined && <SectionHeader title={title} />}
-            <View style={[styles.row, title !== undefined && styles.first, isLast && styles.last]}>
+            <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
               {renderRow(item)}
             </View>
           </View>
@@ -69,6 +76,7 @@ export default function CardSectionList<Item>({
         }
         contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}
         onRefresh={refreshList}
       />

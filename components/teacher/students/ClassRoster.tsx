@@ -18,10 +18,10 @@ import StudentList from "./StudentList";
 const MAX_SEGMENT_COUNT = 3;
 const NO_CLASS_ID = "";
 
-type ClassRosterProps = { students: readonly Student[] };
+type ClassRosterProps = { students: readonly Student[]; onRefresh: () => PromiseLike<unknown> };
 
 /** A choice of class, and that class's students. */
-export default function ClassRoster({ students }: ClassRosterProps): ReactNode {
+export default function ClassRoster({ students, onRefresh }: ClassRosterProps): ReactNode {
   const { t } = useTranslation("students");
   const navigation = useNavigation();
   const [selectedClassId, setSelectedClassId] = useState<string>();
@@ -35,13 +35,13 @@ export default function ClassRoster({ students }: ClassRosterProps): ReactNode {
     .sort((first, second) => first.label.localeCompare(second.label));
   const group = groups.find(({ value }) => value === selectedClassId) ?? groups[0];
   if (!group) {
-    return <StudentList students={[]} />;
+    return <StudentList students={[]} onRefresh={onRefresh} />;
   }
 
   const { schoolClass, members } = group;
   const pickerProps = { options: groups, value: group.value, onChange: setSelectedClassId };
   const hasManyClasses = groups.length > MAX_SEGMENT_COUNT;
-  return (
+  const header = (
     <>
       {hasManyClasses && (
         <Card isFlush>
@@ -71,7 +71,13 @@ export default function ClassRoster({ students }: ClassRosterProps): ReactNode {
           />
         }
       />
-      <StudentList students={isSortedByGrade ? sortByGrade(members) : members} />
     </>
+  );
+  return (
+    <StudentList
+      students={isSortedByGrade ? sortByGrade(members) : members}
+      header={header}
+      onRefresh={onRefresh}
+    />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import Avatar from "@/components/common/Avatar";
-import CardList from "@/components/common/CardList";
+import CardSectionList from "@/components/common/CardSectionList";
 import EmptyState from "@/components/common/EmptyState";
 import ListRow from "@/components/common/ListRow";
 import GradePill from "@/components/student/progress/GradePill";
@@ -11,16 +11,23 @@ import { groupBy } from "@/music/arrays";
 import { useListPendingSubmissionsQuery } from "@/services/homework.service";
 import type { Student } from "@/types/resources";
 
-type StudentListProps = { students: readonly Student[] };
+type StudentListProps = {
+  students: readonly Student[];
+  header?: ReactNode;
+  /** Shown if there is no student. */
+  placeholder?: ReactNode;
+  onRefresh: () => PromiseLike<unknown>;
+};
 
-export default function StudentList({ students }: StudentListProps): ReactNode {
+export default function StudentList({
+  students,
+  placeholder,
+  ...listProps
+}: StudentListProps): ReactNode {
   const { t } = useTranslation("students");
   const navigation = useNavigation();
   const { data: pendingSubmissions = [] } = useListPendingSubmissionsQuery();
   const submissionsByStudentId = groupBy(pendingSubmissions, ({ student }) => student.id);
-  if (students.length === 0) {
-    return <EmptyState title={t("empty")} hint={t("emptyHint")} />;
-  }
 
   function describeHomework({ id, overdueCount }: Student): string {
     const pendingCount = submissionsByStudentId.get(id)?.length ?? 0;
@@ -32,17 +39,20 @@ export default function StudentList({ students }: StudentListProps): ReactNode {
   }
 
   return (
-    <CardList>
-      {students.map((student) => (
+    <CardSectionList
+      {...listProps}
+      sections={[{ items: students }]}
+      getKey={({ id }) => id}
+      placeholder={placeholder ?? <EmptyState title={t("empty")} hint={t("emptyHint")} />}
+      renderRow={(student) => (
         <ListRow
-          key={student.id}
           title={student.displayName}
           subtitle={describeHomework(student)}
           leading={<Avatar name={student.displayName} />}
           trailing={<GradePill grade={student.grade} />}
           onPress={() => navigation.navigate("Student", { student })}
         />
-      ))}
-    </CardList>
+      )}
+    />
   );
 }

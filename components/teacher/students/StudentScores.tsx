@@ -2,13 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import CardList from "@/components/common/CardList";
+import CardSectionList from "@/components/common/CardSectionList";
 import EmptyState from "@/components/common/EmptyState";
 import IconTile from "@/components/common/IconTile";
 import ListRow from "@/components/common/ListRow";
 import OfflineBanner from "@/components/common/OfflineBanner";
 import QueryView from "@/components/common/QueryView";
-import ScrollContent from "@/components/common/ScrollContent";
 import { useDayLabel } from "@/hooks/useDayLabel";
 import { useListStudentScoresQuery } from "@/services/students.service";
 import type { ScoreSummary, Student } from "@/types/resources";
@@ -24,7 +23,6 @@ export default function StudentScores({ student }: StudentScoresProps): ReactNod
   function renderScore(score: ScoreSummary): ReactNode {
     return (
       <ListRow
-        key={score.id}
         title={score.title}
         subtitle={`${t("scores.staves", { count: score.staves })} · ${getDayLabel(score.updatedAt)}`}
         leading={<IconTile icon="musical-notes-outline" />}
@@ -38,17 +36,17 @@ export default function StudentScores({ student }: StudentScoresProps): ReactNod
   return (
     <>
       <OfflineBanner query={query} />
-      <ScrollContent onRefresh={query.refetch}>
-        <QueryView query={query} errorTitle={t("scores.loadFailed")}>
-          {(scores) =>
-            scores.length === 0 ? (
-              <EmptyState title={t("scores.empty")} hint={t("scores.emptyHint")} />
-            ) : (
-              <CardList>{scores.map(renderScore)}</CardList>
-            )
-          }
-        </QueryView>
-      </ScrollContent>
+      <CardSectionList
+        sections={[{ items: query.currentData ?? [] }]}
+        getKey={({ id }) => id}
+        renderRow={renderScore}
+        placeholder={
+          <QueryView query={query} errorTitle={t("scores.loadFailed")}>
+            {() => <EmptyState title={t("scores.empty")} hint={t("scores.emptyHint")} />}
+          </QueryView>
+        }
+        onRefresh={query.refetch}
+      />
     </>
   );
 }

@@ -8,28 +8,27 @@ import { searchStudents } from "@/utils/students";
 
 import StudentList from "./StudentList";
 
-type StudentSearchProps = { students: readonly Student[] };
+type StudentSearchProps = { students: readonly Student[]; onRefresh: () => PromiseLike<unknown> };
 
-export default function StudentSearch({ students }: StudentSearchProps): ReactNode {
+export default function StudentSearch({ students, onRefresh }: StudentSearchProps): ReactNode {
   const { t } = useTranslation("students");
   const [searchText, setSearchText] = useState("");
-  const matches = searchStudents(students, searchText);
   return (
-    <>
-      <TextField
-        label={t("search.label")}
-        icon="search"
-        value={searchText}
-        onChangeText={setSearchText}
-        autoFocus
-        autoCorrect={false}
-        returnKeyType="search"
-      />
-      {matches.length > 0 ? (
-        <StudentList students={matches} />
-      ) : (
-        <EmptyState title={t("search.empty")} hint={t("search.emptyHint")} />
-      )}
-    </>
+    <StudentList
+      students={searchStudents(students, searchText)}
+      header={
+        <TextField
+          label={t("search.label")}
+          icon="search"
+          value={searchText}
+          onChangeText={setSearchText}
+          autoFocus
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+      }
+      placeholder={<EmptyState title={t("search.empty")} hint={t("search.emptyHint")} />}
+      onRefresh={onRefresh}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { ImportError } from "../importError";
 
 /** MusicXML nests about ten elements deep. */
 const MAX_DEPTH = 32;
-/** Bounds the memory of the tree. MusicXML has about 55,000 elements and attributes per MB. */
+/** Bounds the memory of the tree. MusicXML has about 60,000 elements and attributes per MB. */
 const MAX_NODE_COUNT = 750_000;
 const MAX_ATTRIBUTE_COUNT = 100;
 const CHUNK_LENGTH = 8_192;
