@@ -16,7 +16,7 @@ const ERROR_STATUSES: Partial<Record<ErrorCode, number>> = {
 
 type ServerFrame = Schemas["ServerFrame"];
 
-export interface ChatListener {
+interface ChatListener {
   /** Messages may have been missed before this. */
   onConnected(): void;
   onMessage(message: Message): void;

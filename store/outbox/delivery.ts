@@ -10,7 +10,7 @@ import { type OutboxItem, type OutboxKind, removeItem, setItemFailure } from "./
 const REFUSAL_STATUSES = [HttpStatusCode.Forbidden, HttpStatusCode.Conflict];
 const TRANSIENT_STATUSES = [HttpStatusCode.Unauthorized, HttpStatusCode.TooManyRequests];
 
-export type DeliveryOutcome = "delivered" | "refused" | "failed" | "transient";
+type DeliveryOutcome = "delivered" | "refused" | "failed" | "transient";
 
 /** Sends one item and updates the queue. After a "transient" outcome the item is still first. */
 export async function deliverItem<Kind extends OutboxKind>(

@@ -17,7 +17,7 @@ const OUTAGE_MS = 1_900;
 const QUIESCENCE_MS = 120_000;
 
 /** Each save appends one edit id to the score's composer, so any form of a score lists its edits. */
-export function listEditIds(text = "") {
+function listEditIds(text = "") {
   return text.match(/edit-\d+/g) ?? [];
 }
 

@@ -7,7 +7,7 @@ import { getFrequencyHz } from "@/music/theory/frequency";
 
 import { LOWEST_SAMPLE_MIDI_NUMBER, PIANO_SAMPLES, SAMPLE_SPACING_SEMITONES } from "./pianoSamples";
 
-export const RELEASE_SEC = 0.15;
+const RELEASE_SEC = 0.15;
 /** Leaves headroom for a loud chord of six notes. */
 const DEFAULT_GAIN = 0.6;
 
