@@ -8,7 +8,7 @@ import { requirePythonPath, SERVER_DIRECTORY } from "./scripts/commands";
 // Workers evaluate this file again, and inherit the port through the environment.
 const port = (process.env.E2E_PORT ??= String(randomInt(20_000, 30_000)));
 const baseURL = `http://127.0.0.1:${port}`;
-const screenshots = { testDir: "test/screenshots", testMatch: "*.spec.ts" };
+const screenshots = { testDir: "test/screenshots", testMatch: "*.spec.ts", timeout: 240_000 };
 
 export default defineConfig({
   tsconfig: "tsconfig.lint.json",

@@ -6,7 +6,7 @@ beforeEach(async () => {
   await renderSignedIn();
   await pressControl("tab", "School");
   await pressControl("button", /Settings/);
-  await screen.findByRole("heading", { name: "Settings" });
+  await screen.findByText("Not asked");
 });
 
 it("switches the language at once", async () => {

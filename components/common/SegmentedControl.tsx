@@ -67,6 +67,7 @@ const useStyles = createStyleHook(({ colors }) =>
     segment: {
       flexGrow: 1,
       flexShrink: 1,
+      minWidth: MIN_TARGET_SIZE,
       minHeight: MIN_TARGET_SIZE,
       alignItems: "center",
       justifyContent: "center",

@@ -75,7 +75,7 @@ test("sight-singing by voice and MIDI", async ({ app, page, student }) => {
   await app.signIn(student);
   await openExercise(app, "noteReading-4");
   await app.getControl("radio", "input:modes.voice").click();
-  await app.captureScreen("runner-quiz-voice");
+  await app.captureScreen("runner-quiz-microphone-denied");
 
   await page.evaluate(() => window.midiKeyboard.setPlugged(true));
   await app.getControl("radio", "input:modes.midi").click();

@@ -49,7 +49,16 @@ export default function NoteResponsePanel({
 
   return (
     <>
-      <KeyRow>
+      <KeyRow
+        pinnedKey={
+          <PanelKey
+            label={t("clearResponse")}
+            symbol="backspace-outline"
+            isDisabled={!entry.response}
+            onPress={entry.clearResponse}
+          />
+        }
+      >
         {referencePitch && (
           <Button
             label={t("reference", { note: formatPitchName(referencePitch, noteNaming) })}
@@ -65,12 +74,6 @@ export default function NoteResponsePanel({
           symbol="play-outline"
           isDisabled={playedNumbers.length === 0}
           onPress={() => playChords([playedNumbers])}
-        />
-        <PanelKey
-          label={t("clearResponse")}
-          symbol="backspace-outline"
-          isDisabled={!entry.response}
-          onPress={entry.clearResponse}
         />
       </KeyRow>
       <NoteInputSurface

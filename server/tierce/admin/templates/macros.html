@@ -65,7 +65,7 @@
     <button class="button outline">{{ _("Search") }}</button>
   </form>
   {% if listing.rows %}
-    <div class="card table">
+    <div class="card table" tabindex="0">
       <table>
         <thead><tr>{% for heading in headings %}<th>{{ heading }}</th>{% endfor %}</tr></thead>
         <tbody>{% for row in listing.rows %}<tr>{{ caller(row) }}</tr>{% endfor %}</tbody>

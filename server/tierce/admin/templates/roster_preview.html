@@ -11,7 +11,7 @@
       {{ ui.link_button("/roster", _("Back")) }}
     </div>
   </form>
-  <div class="card table">
+  <div class="card table" tabindex="0">
     <table>
       <thead><tr><th>{{ _("Name") }}</th><th>{{ _("Identifier") }}</th><th>{{ _("Role") }}</th><th>{{ _("Class") }}</th><th>{{ _("Status") }}</th></tr></thead>
       <tbody>
