@@ -72,7 +72,7 @@ async def curriculum(session_factory):
 def create_client(app, factory):
     """Returns a function that builds an HTTP client, signed in when it is given a user."""
 
-    async def create(user=None, address="192.0.2.1"):
+    async def create_client(user=None, address="192.0.2.1"):
         transport = ASGITransport(app, client=(address, 50000))
         client = AsyncClient(transport=transport, base_url="https://tierce.test")
         if user:
@@ -80,7 +80,7 @@ def create_client(app, factory):
             client.headers["Authorization"] = f"Bearer {tokens.access_token}"
         return client
 
-    return create
+    return create_client
 
 
 @pytest.fixture
@@ -122,20 +122,20 @@ async def teacher_client(create_client, teacher):
 def assign_homework(teacher_client, school_class, student):
     """Returns a function that assigns homework to the class of `student` and returns its id."""
 
-    async def assign(homework_id=None, **overrides):
+    async def assign_homework(homework_id=None, **overrides):
         homework_id = homework_id or str(uuid4())
         body = build_homework(school_class, **overrides)
         (await teacher_client.put(f"/homework/{homework_id}", json=body)).raise_for_status()
         return homework_id
 
-    return assign
+    return assign_homework
 
 
 @pytest.fixture
 def create_viewer_client(create_client, factory, student, teacher, school_class):
     """Returns a function that builds a client by its relation to `student`."""
 
-    async def create(relation):
+    async def create_viewer_client(relation):
         viewers = {
             "owner": student,
             "teacher": teacher,
@@ -145,4 +145,4 @@ def create_viewer_client(create_client, factory, student, teacher, school_class)
         }
         return await create_client(viewers[relation])
 
-    return create
+    return create_viewer_client

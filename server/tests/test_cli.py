@@ -12,11 +12,11 @@ from tierce.models import YearRanking
 
 @pytest.fixture
 def run_command(app, database_url):
-    async def run(*arguments):
+    async def run_command(*arguments):
         environment = {"DATABASE_URL": database_url, "BCRYPT_COST": "4"}
         return await asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
 
-    return run
+    return run_command
 
 
 def build_admin_arguments(identifier="Director", password=PASSWORD):

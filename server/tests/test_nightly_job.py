@@ -14,11 +14,11 @@ NOW = datetime(2026, 3, 10, 3, tzinfo=UTC)
 
 @pytest.fixture
 def run_job(session_factory):
-    async def run(now=NOW):
+    async def run_job(now=NOW):
         async with session_factory.begin() as session:
             return await run_nightly_job_if_due(session, now)
 
-    return run
+    return run_job
 
 
 async def count_rows(session_factory, model):

@@ -9,10 +9,10 @@ from tierce.errors import ForbiddenError, RateLimitError
 
 @pytest.fixture
 def post_messages(session_factory, thread):
-    async def post(author, count):
+    async def post_messages(author, count):
         return [await post_message(session_factory, author, thread) for _ in range(count)]
 
-    return post
+    return post_messages
 
 
 @pytest.mark.parametrize(

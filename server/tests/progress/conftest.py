@@ -12,7 +12,7 @@ EXERCISE_IDS = [exercise.id for exercise in read_exercises()]
 
 @pytest.fixture
 def create_attempt(factory, curriculum):
-    async def create(student, **overrides):
+    async def create_attempt(student, **overrides):
         defaults = {
             "id": uuid4(),
             "user_id": student.id,
@@ -27,24 +27,24 @@ def create_attempt(factory, curriculum):
         }
         return await factory.insert_row(Attempt(**defaults | overrides))
 
-    return create
+    return create_attempt
 
 
 @pytest.fixture
 def attempt_exercises(create_attempt):
     """Returns a function that gives a student one attempt at each of several exercises."""
 
-    async def attempt(student, exercise_count=5, **overrides):
+    async def attempt_exercises(student, exercise_count=5, **overrides):
         for exercise_id in EXERCISE_IDS[:exercise_count]:
             await create_attempt(student, exercise_id=exercise_id, **overrides)
 
-    return attempt
+    return attempt_exercises
 
 
 @pytest.fixture
 def compute_grades(session_factory):
-    async def compute(now=None):
+    async def compute_grades(now=None):
         async with session_factory.begin() as session:
             await ranking.compute_grades(session, now or datetime.now(UTC))
 
-    return compute
+    return compute_grades

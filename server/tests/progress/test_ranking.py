@@ -21,13 +21,13 @@ def list_grades(session_factory):
 
 @pytest.fixture
 def create_cohort(factory, attempt_exercises):
-    async def create(scores):
+    async def create_cohort(scores):
         school_class = await factory.create_class()
         for score in scores:
             student = await factory.create_user(class_id=school_class.id)
             await attempt_exercises(student, score=score)
 
-    return create
+    return create_cohort
 
 
 @pytest.mark.parametrize(

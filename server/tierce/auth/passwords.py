@@ -3,14 +3,15 @@
 import asyncio
 import base64
 import hashlib
-import os
 import unicodedata
 from concurrent.futures import ThreadPoolExecutor
 
 import bcrypt
 
+# More threads would take the processor from the event loop while a class signs in.
+BCRYPT_THREAD_COUNT = 2
 # Separate from the default executor, whose threads a stalled mail server can all occupy.
-BCRYPT_EXECUTOR = ThreadPoolExecutor(os.cpu_count(), thread_name_prefix="bcrypt")
+BCRYPT_EXECUTOR = ThreadPoolExecutor(BCRYPT_THREAD_COUNT, thread_name_prefix="bcrypt")
 
 
 async def hash_password(password: str, cost: int) -> str:

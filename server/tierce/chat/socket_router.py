@@ -52,6 +52,9 @@ async def serve_chat_socket(
     await hub.listening.wait()
     await socket.accept()
     hub.subscribers.add(subscriber)
+    if not hub.listening.is_set():
+        # The listener failed during the handshake, so this socket would miss messages.
+        subscriber.close_request.set()
     operations = [receive_frames(), send_frames(), subscriber.close_request.wait()]
     tasks = [asyncio.create_task(operation) for operation in operations]
     try:
