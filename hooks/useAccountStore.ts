@@ -5,7 +5,7 @@ import { type Account, useSessionManager } from "@/context/SessionContext";
 import type { Session } from "@/services/session/session";
 import { type AppStore, openStore } from "@/store/openStore";
 
-export type AccountStoreState =
+type AccountStoreState =
   | { status: "opening" }
   | { status: "failed"; retry: () => void }
   | { status: "open"; store: AppStore; account: Account | undefined };

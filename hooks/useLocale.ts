@@ -8,7 +8,7 @@ import type { NoteNaming } from "@/music/theory/noteNames";
 import { useAppSelector } from "@/store/hooks";
 import type { Language } from "@/types/resources";
 
-export interface Locale {
+interface Locale {
   readonly language: Language;
   readonly noteNaming: NoteNaming;
   readonly figureConvention: FigureConvention;

@@ -11,7 +11,7 @@ import type { ScoreMark } from "./scoreMark";
 const NOTE_MARGIN = 1.35;
 const BADGE_DISTANCE = 2 * BADGE_RADIUS + 0.1;
 
-export interface PlacedMark {
+interface PlacedMark {
   readonly mark: ScoreMark;
   readonly bounds: Bounds;
   /** From each marked note to the next one of its voice. */

@@ -5,7 +5,7 @@ import { useDevice } from "@/context/DeviceContext";
 import { useIsScreenActive } from "../useIsScreenActive";
 import { useMicrophonePermission } from "./useMicrophonePermission";
 
-export interface SampleProcessor {
+interface SampleProcessor {
   processSamples(samples: Float32Array): void;
 }
 

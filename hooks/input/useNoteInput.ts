@@ -7,7 +7,7 @@ import { useMidiKeyboard } from "./useMidiKeyboard";
 /** "keys" is the on-screen piano; "piano" is an acoustic one, heard by the microphone. */
 export type NoteInputMode = "keys" | "midi" | "voice" | "piano";
 
-export interface NoteDetails {
+interface NoteDetails {
   readonly mode: NoteInputMode;
   /** For a sung note: its distance from the MIDI number, from -50 to 50. */
   readonly centsOffset?: number;

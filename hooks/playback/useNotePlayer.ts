@@ -9,7 +9,7 @@ import { postNotice } from "@/store/notices.slice";
 
 const DEFAULT_CHORD_DURATION_SEC = 0.7;
 
-export interface NotePlayer {
+interface NotePlayer {
   readonly isPlaying: boolean;
   readonly playNotes: (notes: readonly SoundingNote[]) => Playback;
   /** Plays chords of MIDI numbers one after another; an empty chord is a rest. */

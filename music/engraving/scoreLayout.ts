@@ -13,7 +13,7 @@ export interface ScoreLayout {
   readonly systems: readonly SystemPlan[];
 }
 
-export interface LayoutOptions {
+interface LayoutOptions {
   /** An earlier layout whose unchanged systems are reused. */
   readonly previous?: ScoreLayout;
   /** Planning stops after the system that reaches this many measures. By default, all. */

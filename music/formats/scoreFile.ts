@@ -9,7 +9,7 @@ interface Header extends Omit<Score, "measures"> {
   readonly measureCount: number;
 }
 
-export class ScoreFileError extends Error {
+class ScoreFileError extends Error {
   override readonly name = "ScoreFileError";
 }
 

@@ -6,7 +6,7 @@ import { getScaleDegree, type Key } from "../theory/key";
 import { isSamePitchClass, type Pitch } from "../theory/pitch";
 import { type Harmony, parseProgression } from "../theory/progression";
 
-export interface TaskDefinition {
+interface TaskDefinition {
   readonly key: Key;
   readonly timeSignature: TimeSignature;
   /** One Roman numeral per slot. In an open task they are only a sample answer. */

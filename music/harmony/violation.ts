@@ -2,7 +2,7 @@ import { type Voice, VOICES } from "./voices";
 import type { Pitch, PitchClass } from "../theory/pitch";
 
 /** A slot error makes its slot incorrect; a penalty also counts as an error; advice never does. */
-export type Severity = "slotError" | "penalty" | "advice";
+type Severity = "slotError" | "penalty" | "advice";
 
 export const RULE_SEVERITIES = {
   missingNote: "slotError",

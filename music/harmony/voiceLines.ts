@@ -30,7 +30,7 @@ export type PairFindingKind =
   | "voiceOverlap"
   | "voiceCrossing";
 
-export interface PairFinding {
+interface PairFinding {
   readonly kind: PairFindingKind;
   /** For a motion, the onset of its second chord. */
   readonly onset: number;

@@ -2,7 +2,7 @@ import { getItem } from "../arrays";
 import type { PlayedMeasure } from "./measureOrder";
 import { type Ticks, TICKS_PER_QUARTER } from "../score/duration";
 
-export const DEFAULT_QUARTERS_PER_MINUTE = 80;
+const DEFAULT_QUARTERS_PER_MINUTE = 80;
 const SECONDS_PER_MINUTE = 60;
 /** Without a tempo mark, a metre that counts half notes moves faster, so that it does not drag. */
 const HALF_NOTE_METRE_QUARTERS_PER_MINUTE = 132;

@@ -41,7 +41,7 @@ export function getScaleDegree(key: Key, degree: number, alter = 0): PitchClass 
 }
 
 /** Returns the position on the line of fifths: C is 0, G is 1, B flat is -2. */
-export function getFifthsIndex({ step, alter }: PitchClass): number {
+function getFifthsIndex({ step, alter }: PitchClass): number {
   return STEPS_BY_FIFTHS.indexOf(step) - 1 + alter * STEPS_BY_FIFTHS.length;
 }
 

@@ -14,7 +14,7 @@ import type { DeviceServices, Unsubscribe } from "../device/types";
 import type { ErrorCode } from "../http/apiError";
 import { createHttpClient } from "../http/client";
 
-export type SessionState =
+type SessionState =
   | { readonly status: "restoring" }
   | { readonly status: "signedOut"; readonly reason?: ErrorCode }
   | { readonly status: "signedIn"; readonly session: Session; readonly user: Profile };

@@ -36,7 +36,7 @@ export interface StringFit {
 }
 
 /** For each whole frequency in hertz, the peak that matches it best. */
-export type PeakIndex = readonly (PartialMatch | undefined)[];
+type PeakIndex = readonly (PartialMatch | undefined)[];
 
 export function indexPeaks(peaks: readonly SpectralPeak[]): PeakIndex {
   const index = new Array<PartialMatch | undefined>(Math.ceil(SAMPLE_RATE_HZ / 2)).fill(undefined);

@@ -11,7 +11,7 @@ import { computeMedian, getItem } from "../../arrays";
 /** Bounds the work per frame during a very long note. */
 const MAX_OPEN_FRAME_COUNT = 300;
 
-export interface SungNote {
+interface SungNote {
   readonly onsetSec: number;
   /** A MIDI number with a fraction. */
   readonly pitch: number;

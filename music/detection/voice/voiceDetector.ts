@@ -11,7 +11,7 @@ const VIBRATO_CYCLE_FRAME_COUNT = 18;
 /** The same note counts again only after a breath or consonant of this length. */
 const MIN_SILENCE_FRAME_COUNT = 6;
 
-export interface VoiceListener {
+interface VoiceListener {
   /** The current pitch, with vibrato averaged out, once per buffer; undefined in silence. */
   onPitch(pitch: number | undefined): void;
   /** The median pitch of a note's sustained part, once per note, after it is held for 0.5 s. */

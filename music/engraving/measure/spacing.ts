@@ -10,7 +10,7 @@ const MIN_GAP = 0.42;
 const BARLINE_TO_NOTE_GAP = 1.2;
 const BARLINE_GAP = 0.8;
 
-export interface MeasureSpacing {
+interface MeasureSpacing {
   readonly columns: Column[];
   readonly leadingWidth: number;
   readonly width: number;

@@ -15,7 +15,7 @@ const PROLOG =
   '"http://www.musicxml.org/dtds/partwise.dtd">';
 const ENGRAVING_ELEMENTS = ["accidental", "beam", "stem"];
 
-export interface ExportOptions {
+interface ExportOptions {
   /** Also writes accidentals, stems and beams, for other programs. It lays out every measure. */
   readonly includesEngraving?: boolean;
 }

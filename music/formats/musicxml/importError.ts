@@ -1,7 +1,7 @@
 export const MAX_SCORE_MEGABYTES = 10;
 const MAX_SCORE_BYTES = MAX_SCORE_MEGABYTES * 1024 * 1024;
 
-export type ImportErrorCode =
+type ImportErrorCode =
   | "fileTooLarge"
   | "invalidArchive"
   | "malformedXml"
@@ -15,7 +15,7 @@ export type ImportErrorCode =
   | "microtone"
   | "invalidValue";
 
-export interface ImportErrorDetails {
+interface ImportErrorDetails {
   readonly lineNumber?: number;
   /** As printed in the file. */
   readonly measureNumber?: string;

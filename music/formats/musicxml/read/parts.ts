@@ -19,7 +19,7 @@ interface PartSource {
   readonly measures: readonly XmlElement[];
 }
 
-export interface NamedPart extends DraftPart {
+interface NamedPart extends DraftPart {
   readonly name: string;
 }
 

@@ -5,7 +5,7 @@ import { VOICES_PER_STAFF } from "../extensions";
 import { ImportError } from "../importError";
 
 /** The voice index that a voice number has throughout one staff. */
-export type VoiceIndices = ReadonlyMap<number, number>;
+type VoiceIndices = ReadonlyMap<number, number>;
 
 /** A voice belongs to the staff that has most of its events, where it ranks by its number. */
 export function rankVoices(measures: readonly DraftMeasure[], state: PartState): VoiceIndices[] {
