@@ -42,7 +42,11 @@ export const SLICES = {
   outbox: { reducer: outboxSlice.reducer, scope: "account", unsentWork: unsentOutboxItems },
   preferences: { reducer: preferencesSlice.reducer, scope: "device" },
   scores: { reducer: scoresSlice.reducer, scope: "account", unsentWork: unsentScores },
-  teacherDrafts: { reducer: teacherDraftsSlice.reducer, scope: "account", unsentWork: unsentTeacherDrafts },
+  teacherDrafts: {
+    reducer: teacherDraftsSlice.reducer,
+    scope: "account",
+    unsentWork: unsentTeacherDrafts,
+  },
 } as const satisfies Record<string, SliceDefinition>;
 
 export type SliceName = keyof typeof SLICES;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import TeacherHomeworkScreen from "./TeacherHomeworkScreen";
 import StudentsScreen from "./StudentsScreen";
 import TeacherHomeScreen from "./TeacherHomeScreen";
+import TeacherHomeworkScreen from "./TeacherHomeworkScreen";
 import SchoolNavigator from "../common/SchoolNavigator";
 import ScoresScreen from "../common/ScoresScreen";
 import { createTabOptions, renderTabBar, SCREEN_OPTIONS, Tabs } from "../navigation/navigators";
