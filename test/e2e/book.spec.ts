@@ -2,6 +2,7 @@ import { enterAnswer, openExercise } from "../browser/exerciseActions";
 import { expect, test } from "../browser/fixtures";
 import { openBook, openChapter } from "../browser/schoolActions";
 
+// All tests share one book, and admin.spec.ts adds a chapter to it, so its length varies.
 test.beforeEach(async ({ app, page, student }) => {
   const bookResponse = page.waitForResponse("**/chapters");
   await app.signIn(student);
@@ -46,7 +47,7 @@ test("a book never opened is read offline, and its mark is sent later", async ({
   await expect(app.getText("Reconnect to watch the video.")).toBeVisible();
   await app.pressButton("book:markRead");
   await app.pressButton("back");
-  await expect(app.getText("1 of 13 read")).toBeVisible();
+  await expect(app.getText(/^1 of \d+ read$/)).toBeVisible();
   await app.setOffline(false);
 
   await expect.poll(() => callApi(student, "GET", "/chapters/reads")).toHaveLength(1);
@@ -58,7 +59,7 @@ test("a rule card opens its chapter, and Back returns to the result", async ({ a
   await app.pressButton("exercises:runner.submit");
 
   await app.pressRow(/^Chapter \d+ · /);
-  await expect(app.getText(/^Chapter \d+ of 13$/)).toBeVisible();
+  await expect(app.getText(/^Chapter \d+ of \d+$/)).toBeVisible();
   await app.pressButton("back");
 
   await expect(app.getControl("button", "retry")).toBeVisible();
